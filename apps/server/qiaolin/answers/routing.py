@@ -1,0 +1,4 @@
+# PENDING
+from channels.routing import URLRouter
+
+websocket_application = URLRouter([])

@@ -1,0 +1,47 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from qiaolin.common.casing import to_camel_case
+from qiaolin.common.errors import ErrorCode
+
+
+class CamelCaseSerializer(serializers.Serializer[Any]):
+    """Exposes snake_case fields as camelCase JSON. `validated_data` keeps snake_case keys."""
+
+    def get_fields(self) -> "dict[str, serializers.Field[Any, Any, Any, Any]]":
+        fields = {}
+        for name, field in super().get_fields().items():
+            json_name = to_camel_case(name)
+            if json_name != name and field.source is None:
+                field.source = name
+            if isinstance(field, serializers.SerializerMethodField):
+                field.method_name = f"get_{name}"
+            fields[json_name] = field
+        return fields
+
+
+class LowercaseEmailField(serializers.EmailField):
+    def to_internal_value(self, data: str) -> str:
+        return super().to_internal_value(data).lower()
+
+
+class ErrorBodySerializer(serializers.Serializer[Any]):
+    code = serializers.ChoiceField(ErrorCode.choices)
+    detail = serializers.CharField()
+
+    def get_fields(self) -> "dict[str, serializers.Field[Any, Any, Any, Any]]":
+        # A class attribute named `fields` would shadow Serializer.fields.
+        error_codes = serializers.ListField(child=serializers.CharField())
+        return super().get_fields() | {
+            "fields": serializers.DictField(child=error_codes, required=False)
+        }
+
+
+def validate_input(
+    serializer_class: type[serializers.Serializer[Any]], data: object, *, partial: bool = False
+) -> dict[str, Any]:
+    """Return the validated `data`, or raise DRF's ValidationError."""
+    serializer = serializer_class(data=data, partial=partial)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
