@@ -1,0 +1,41 @@
+import type { ChineseMessages } from '../../types';
+import type * as en from '../en';
+
+export const common: ChineseMessages<typeof en.common> = {
+  back: '返回',
+  cancel: '取消',
+  clear: '清空',
+  close: '关闭',
+  continue: '继续',
+  copied: '已复制',
+  copy: '复制',
+  delete: '删除',
+  done: '完成',
+  edit: '编辑',
+  loading: '正在加载',
+  moreOptions: '更多操作',
+  openSettings: '打开设置',
+  retry: '重试',
+  save: '保存',
+  send: '发送',
+  settings: '设置',
+  signIn: '登录',
+  endOfList: '没有更多了',
+  loadFailed: '没加载出来',
+  offline: '网络已断开。',
+  offlineWithCache: '网络已断开，显示的是 {{time}} 的信息。',
+  offlineHint: '网络恢复后会自动加载。',
+  age: {
+    now: '刚刚',
+    minutes: '{{count}} 分钟前',
+    hours: '{{count}} 小时前',
+    days_other: '{{count}} 天前',
+  },
+  amountErrors: {
+    notANumber: '请用数字填写金额，例如 1200。',
+    negative: '金额不能是负数。',
+    range: '请只填一个金额，不要填范围。',
+    separators: '逗号或小数点的位置不对，请写成 1200 或 12.50。',
+    tooLarge: '金额不能超过 100 万。',
+  },
+};

@@ -1,0 +1,15 @@
+import { readReleaseConfig } from '@/config/releaseConfig';
+
+import { crashReporter } from './crashReporter';
+import { deviceServices } from './deviceServices';
+import { createIdentityProviders } from './identityProviders';
+import type { AppServices } from './registry';
+
+const config = readReleaseConfig();
+
+export const nativeServices: AppServices = {
+  ...deviceServices,
+  config,
+  crashReporter,
+  identityProviders: createIdentityProviders(config),
+};
