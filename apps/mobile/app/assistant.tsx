@@ -1,0 +1,4 @@
+// PENDING
+export default function Pending(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+// PENDING
+export { Slot as default } from 'expo-router';

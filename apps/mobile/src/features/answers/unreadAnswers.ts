@@ -1,0 +1,4 @@
+// PENDING
+export function useUnreadAnswerCount(): number {
+  return 0;
+}

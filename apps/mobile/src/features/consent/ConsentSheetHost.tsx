@@ -1,0 +1,4 @@
+// PENDING
+export function ConsentSheetHost(): null {
+  return null;
+}

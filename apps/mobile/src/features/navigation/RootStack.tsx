@@ -1,0 +1,26 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useOptionalCity } from '@/features/cities/useCity';
+
+// Full-screen pushes, not native modals: iOS would draw a modal over the toasts.
+const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
+
+/** A route that is not listed here, such as a post, also opens before onboarding. */
+export function RootStack(): ReactElement {
+  const hasCity = useOptionalCity() !== undefined;
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={hasCity}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="browse" />
+        <Stack.Screen name="assistant" />
+        <Stack.Screen name="editor" options={SLIDE_UP} />
+      </Stack.Protected>
+      <Stack.Protected guard={!hasCity}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Screen name="sign-in" options={SLIDE_UP} />
+    </Stack>
+  );
+}

@@ -1,0 +1,3 @@
+// PENDING
+/** Opens text mode with `text`, translating into the UI language. */
+export function openTranslation(_text: string): void {}

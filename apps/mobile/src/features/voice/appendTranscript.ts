@@ -1,0 +1,4 @@
+// PENDING
+export function appendTranscript(text: string, transcript: string): string {
+  return text + transcript;
+}

@@ -1,0 +1,4 @@
+// PENDING
+export function useIsMicrophoneDenied(): boolean {
+  return false;
+}

@@ -1,0 +1,4 @@
+// PENDING
+export function DatePicker(): null {
+  return null;
+}
