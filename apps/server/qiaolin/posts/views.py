@@ -102,7 +102,7 @@ class PostCardListView(APIView):
         responses=PostCardSerializer(many=True),
     )
     def get(self, request: Request) -> Response:
-        """Return the current cards of posts that a phone has stored. A post that is gone is absent."""
+        """Return the current cards of `ids`. A post that the caller cannot open is absent."""
         query = validate_input(PostCardQuerySerializer, request.query_params)
         posts = Post.objects.filter(id__in=query["ids"]).filter_readable_by(get_viewer(request))
         return Response(PostCardSerializer(posts.select_cards(), many=True).data)
