@@ -1,1 +1,44 @@
-export const postDetail = {};
+export const postDetail = {
+  share: 'Share',
+  translate: 'Translate this post',
+  location: '{{district}}, {{city}}',
+  memberSince: 'Member since {{date}}',
+  newMember: 'New member · joined {{age}}',
+  openPhoto: 'Photo {{number}} of {{total}}, view full screen',
+  photo: 'Photo {{number}} of {{total}}',
+  requestedAmount: { job: 'Expected pay', rental: 'Budget', item: 'Budget' },
+  attributes: {
+    employment: 'Hours',
+    lodging: 'Lodging',
+    lodgingValue: { offer: 'Included', request: 'Needed' },
+    bedrooms: 'Bedrooms',
+    availableFrom: { offer: 'Available', request: 'Move-in' },
+    now: 'Now',
+    condition: 'Condition',
+    district: 'District',
+  },
+  contact: {
+    title: 'Contact the poster',
+    actions: {
+      phone: 'Call',
+      sms: 'Text',
+      whatsapp: 'WhatsApp',
+      wechat: 'WeChat',
+      email: 'E-mail',
+    },
+    copyHint: 'Press and hold to copy',
+    copied: 'Copied {{value}}',
+    wechatCopied: 'Copied {{value}}. Paste it into WeChat’s search.',
+    notOpened: 'Didn’t open? Copy it instead.',
+    greeting: 'Hi, I saw your post “{{title}}” on Qiaolin.',
+  },
+  closed: {
+    title: 'This post is no longer available',
+    description: 'It has ended, so its contact details are hidden.',
+    seeSimilar: 'See similar posts',
+  },
+  notFound: {
+    description: 'It was deleted or taken down, or the link is incomplete.',
+    goHome: 'See other posts',
+  },
+};
