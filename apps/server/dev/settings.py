@@ -20,7 +20,7 @@ CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
 CORS_EXPOSE_HEADERS = ["retry-after"]
 
 CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
-CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+CHANNEL_LAYERS = {"default": {"BACKEND": "dev.channel_layer.ThreadSafeChannelLayer"}}
 CELERY_TASK_ALWAYS_EAGER = True
 
 APPLE_VERIFIER_BACKEND = GOOGLE_VERIFIER_BACKEND = "dev.identity_verifier.TestLoginVerifier"

@@ -16,3 +16,16 @@ export function flattenPages<Item extends { id: string }>(data: InfiniteData<Pag
   const items = data.pages.flatMap((page) => page.results);
   return [...new Map(items.map((item) => [item.id, item])).values()];
 }
+
+/** Drops an item from cached pages, so that it disappears before the list is refetched. */
+export function removePageItem<Item extends { id: string }>(
+  data: InfiniteData<Page<Item>> | undefined,
+  id: string
+): InfiniteData<Page<Item>> | undefined {
+  if (!data) return undefined;
+  const pages = data.pages.map((page) => ({
+    ...page,
+    results: page.results.filter((item) => item.id !== id),
+  }));
+  return { ...data, pages };
+}

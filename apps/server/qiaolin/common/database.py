@@ -11,3 +11,9 @@ def release_connection() -> None:
     """Return this thread's connection to the pool. Call it before slow network I/O."""
     if not connection.in_atomic_block:
         connection.close()
+
+
+def discard_broken_connections() -> None:
+    """Check all idle connections. After a restart, each would otherwise fail one request."""
+    if pool := getattr(connection, "pool", None):
+        pool.check()

@@ -9,6 +9,7 @@ from django.http import Http404, JsonResponse
 from rest_framework import exceptions
 
 from qiaolin.common.casing import to_camel_case
+from qiaolin.common.database import discard_broken_connections
 from qiaolin.common.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
@@ -57,6 +58,7 @@ def convert_exception(exception: Exception) -> ApiError | None:
             return ApiError(ErrorCode.PAYLOAD_TOO_LARGE, "The request body is too large.")
         case OperationalError() | InterfaceError():
             logger.error("Database unavailable: %s", type(exception).__name__)
+            discard_broken_connections()
             return ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable.")
     return None
 

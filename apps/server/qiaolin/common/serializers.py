@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 
 from rest_framework import serializers
@@ -42,6 +43,18 @@ def validate_input(
     serializer_class: type[serializers.Serializer[Any]], data: object, *, partial: bool = False
 ) -> dict[str, Any]:
     """Return the validated `data`, or raise DRF's ValidationError."""
-    serializer = serializer_class(data=data, partial=partial)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(get_serializer(serializer_class, partial=partial).run_validation(data))
+
+
+def serialize_output(
+    serializer_class: type[serializers.Serializer[Any]], instance: object
+) -> dict[str, Any]:
+    return get_serializer(serializer_class).to_representation(instance)
+
+
+@cache
+def get_serializer(
+    serializer_class: type[serializers.Serializer[Any]], *, partial: bool = False
+) -> serializers.Serializer[Any]:
+    """Return a shared instance that holds no data. Building its fields costs more than using it."""
+    return serializer_class(partial=partial)
