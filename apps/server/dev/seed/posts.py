@@ -9,11 +9,12 @@ from django.utils import timezone
 
 from dev.seed.samples import SamplePost, load_sample_posts
 from qiaolin.accounts.models import User
+from qiaolin.moderation.reports import report_post
 from qiaolin.photos import storage
 from qiaolin.photos.encoding import EncodedPhoto, encode_photo
 from qiaolin.photos.keys import generate_photo_key, get_thumbnail_key
 from qiaolin.photos.models import Photo, PhotoStatus
-from qiaolin.posts.choices import PostStatus
+from qiaolin.posts.choices import PostStatus, ReportReason
 from qiaolin.posts.models import Post
 from qiaolin.posts.rules import POST_LIFETIME
 from qiaolin.posts.services import prepare_post
@@ -44,7 +45,16 @@ def set_post_dates(post: Post, sample: SamplePost) -> None:
 
 def create_sample_post(sample: SamplePost, users: dict[str, User]) -> None:
     owner = users[sample.owner_key]
-    post = Post(id=sample.id, owner=owner, answer_count=len(sample.answers), **sample.fields)
+    post = Post(
+        id=sample.id,
+        owner=owner,
+        contact_phone=owner.default_phone,
+        contact_whatsapp=owner.default_whatsapp,
+        contact_wechat=owner.default_wechat,
+        contact_email=owner.default_email,
+        answer_count=len(sample.answers),
+        **sample.fields,
+    )
     post.photos = [create_sample_photo(name, owner).key for name in sample.photo_names]
     set_post_dates(post, sample)
     prepare_post(post)
@@ -56,6 +66,8 @@ def create_sample_post(sample: SamplePost, users: dict[str, User]) -> None:
             is_unread=answer.author_key != sample.owner_key,
             created_at=timezone.now() - answer.age,
         )
+    for reporter_key in sample.reporter_keys:
+        report_post(post=post, reporter=users[reporter_key], reason=ReportReason.SPAM)
 
 
 def republish_post(post: Post, sample: SamplePost) -> None:

@@ -27,6 +27,7 @@ class SamplePost:
     age: timedelta
     photo_names: list[str]
     answers: list[SampleAnswer]
+    reporter_keys: list[str]
     # Keyword arguments of Post.
     fields: dict[str, Any]
 
@@ -53,5 +54,6 @@ def parse_sample_post(entry: dict[str, Any], *, city_id: str) -> SamplePost:
             SampleAnswer(answer["author"], timedelta(**answer["age"]), answer["body"])
             for answer in fields.pop("answers", [])
         ],
+        reporter_keys=fields.pop("reporters", []),
         fields=fields,
     )

@@ -6,6 +6,7 @@ from django.core.management import call_command
 from django.utils import timezone
 
 from dev.logins import MODERATOR_EMAIL, MODERATOR_PASSWORD, TEST_USER_EMAIL
+from dev.management.commands import seed
 from qiaolin.accounts.models import User
 from qiaolin.answers.models import Answer
 from qiaolin.photos.models import Photo
@@ -17,7 +18,7 @@ from qiaolin.scam_detection.warnings import find_scam_warnings
 
 @pytest.fixture(autouse=True)
 def seed_database(db):
-    call_command("seed")
+    call_command(seed.Command())
 
 
 def get_rows():
@@ -65,7 +66,7 @@ def test_only_the_sample_scam_gets_a_warning():
 def test_second_run_changes_nothing():
     expected_rows = get_rows()
 
-    call_command("seed")
+    call_command(seed.Command())
 
     assert get_rows() == expected_rows
 
@@ -75,14 +76,14 @@ def test_later_run_republishes_expired_posts():
 
     with time_machine.travel(timezone.now() + timedelta(days=45)):
         close_expired_posts()
-        call_command("seed")
+        call_command(seed.Command())
 
         assert get_active_post_ids() == expected_ids
 
 
 def test_answers_stay_newer_than_their_republished_post():
     with time_machine.travel(timezone.now() + timedelta(days=45)):
-        call_command("seed")
+        call_command(seed.Command())
 
     assert {answer.created_at > answer.post.created_at for answer in Answer.objects.all()} == {True}
 
@@ -90,6 +91,6 @@ def test_answers_stay_newer_than_their_republished_post():
 def test_post_closed_by_its_owner_stays_closed():
     post = close_post(post=Post.objects.filter_active().first())
 
-    call_command("seed")
+    call_command(seed.Command())
 
     assert post.id not in get_active_post_ids()
