@@ -1,9 +1,32 @@
-// PENDING: a 44-point microphone; renders nothing while the microphone is denied.
+import Mic from 'lucide-react-native/icons/mic';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/IconButton';
+
+import { useIsMicrophoneDenied } from './microphonePermission';
 import type { Dictation } from './useDictation';
 
-export function DictationButton(_props: {
+interface DictationButtonProps {
   dictation: Dictation;
   variant?: 'plain' | 'primary';
-}): null {
-  return null;
+}
+
+/** Renders nothing while the microphone is denied. */
+export function DictationButton({
+  dictation,
+  variant = 'plain',
+}: DictationButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const isMicrophoneDenied = useIsMicrophoneDenied();
+  if (isMicrophoneDenied) return null;
+  return (
+    <IconButton
+      variant={variant}
+      icon={Mic}
+      label={t('voice.dictate')}
+      disabled={dictation.isActive}
+      onPress={() => dictation.start()}
+    />
+  );
 }

@@ -1,4 +1,41 @@
-// PENDING
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import * as z from 'zod';
+
+import { createPersistedStore } from '@/storage/persistedStore';
+
+// Persisted, so that hidden voice buttons do not flash at startup.
+const usePermissionStore = createPersistedStore({
+  name: 'microphonePermission',
+  version: 1,
+  schema: z.object({ status: z.enum(['undetermined', 'granted', 'denied']) }),
+  initialState: { status: 'undetermined' },
+});
+
+/** Shows the system's prompt if it is needed. Resolves to whether the app may record. */
+export async function requestMicrophonePermission(): Promise<boolean> {
+  const { status, granted } = await requestRecordingPermissionsAsync();
+  usePermissionStore.setState({ status });
+  return granted;
+}
+
+async function refreshPermission(): Promise<void> {
+  const knownStatus = usePermissionStore.getState().status;
+  // Only the app's own prompt ends this status.
+  if (knownStatus === 'undetermined') return;
+  const { status } = await getRecordingPermissionsAsync();
+  usePermissionStore.setState({ status });
+}
+
+/** Follows changes made in the system's settings. */
 export function useIsMicrophoneDenied(): boolean {
-  return false;
+  useEffect(() => {
+    void refreshPermission();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void refreshPermission();
+    });
+    return () => subscription.remove();
+  }, []);
+  return usePermissionStore(({ status }) => status === 'denied');
 }
