@@ -1,4 +1,1 @@
-// PENDING
-export default function Pending(): null {
-  return null;
-}
+export { EditorScreen as default } from '@/features/post-editor/EditorScreen';

@@ -1,3 +1,107 @@
 import type * as en from '../en';
 
-export const editor: typeof en.editor = {};
+export const editor: typeof en.editor = {
+  kinds: {
+    job: {
+      offer: {
+        heading: 'Ofrecer empleo',
+        titleExample: 'Ej.: Se busca cocinero',
+        bodyPrompt: 'Tareas, horario, días libres, experiencia…',
+      },
+      request: {
+        heading: 'Buscar trabajo',
+        titleExample: 'Ej.: Niñera con experiencia',
+        bodyPrompt: 'Tu experiencia, idiomas, cuándo puedes empezar…',
+      },
+    },
+    rental: {
+      offer: {
+        heading: 'Ofrecer alquiler',
+        titleExample: 'Ej.: Habitación luminosa',
+        bodyPrompt: 'Tamaño, muebles, gastos, transporte, fianza…',
+      },
+      request: {
+        heading: 'Buscar alquiler',
+        titleExample: 'Ej.: Pareja busca habitación',
+        bodyPrompt: 'Cuántas personas, por cuánto tiempo, qué necesitas…',
+      },
+    },
+    item: {
+      offer: {
+        heading: 'Vender algo',
+        titleExample: 'Ej.: Sofá de tres plazas',
+        bodyPrompt: 'Marca, medidas, antigüedad, defectos, dónde se recoge…',
+      },
+      request: {
+        heading: 'Comprar algo',
+        titleExample: 'Ej.: Busco carrito de bebé',
+        bodyPrompt: 'Qué necesitas y para cuándo…',
+      },
+    },
+    help: {
+      heading: 'Pedir ayuda',
+      titleExample: 'Ej.: ¿Algún buen dentista?',
+      bodyPrompt: 'Con más detalles, tus vecinos te ayudarán mejor.',
+    },
+  },
+  editHeading: 'Editar anuncio',
+  cannotEdit: 'Este anuncio no se puede editar',
+  listingType: 'Oferta o demanda',
+  title: 'Título',
+  question: 'Pregunta',
+  body: 'Descripción',
+  requestedAmount: { job: 'Sueldo deseado', rental: 'Presupuesto', item: 'Presupuesto' },
+  unit: 'Periodo',
+  freeHint: '0 si es gratis',
+  employment: 'Jornada',
+  bedrooms: 'Dormitorios',
+  notStated: 'Sin indicar',
+  moveInDate: 'Entrada',
+  condition: 'Estado',
+  locationHeading: '¿Dónde?',
+  city: 'Ciudad',
+  contactHeading: '¿Cómo pueden contactarte?',
+  contactHint: 'Basta con uno. Lo verá quien abra el anuncio.',
+  published: 'Anuncio publicado',
+  updated: 'Cambios guardados',
+  myPosts: 'Ver',
+  photos: {
+    label: 'Fotos',
+    source: { library: 'Galería', camera: 'Cámara' },
+    cover: 'Portada',
+    coverHint: 'Toca una foto para ponerla de portada.',
+    makeCover: 'Poner la foto {{number}} de portada',
+    remove: 'Quitar la foto {{number}}',
+    retry: 'Reintentar la foto {{number}}',
+    uploading: 'Subiendo la foto {{number}}',
+    queued: 'En espera',
+    finishing: 'Subiendo tus fotos…',
+    slow: 'Las fotos tardan en subir. Seguimos intentándolo.',
+    blocksSave: 'Para guardar, reintenta o quita la foto que falló.',
+    denied: { library: 'Sin acceso a tus fotos.', camera: 'Sin acceso a la cámara.' },
+    unavailable: {
+      library: 'No se pudo abrir esa foto. Inténtalo de nuevo.',
+      camera: 'No se pudo abrir la cámara. Inténtalo de nuevo.',
+    },
+  },
+  draft: {
+    saved: 'Borrador guardado',
+    restored: 'Sigues con tu borrador',
+    kept: 'Guardado como borrador',
+    startOver: 'Empezar de cero',
+    discard: 'Descartar borrador',
+    discardTitle: '¿Descartar el borrador?',
+    newPostLoss: 'Se borrarán el texto y las fotos que añadiste.',
+    editLoss: 'Perderás los cambios. El anuncio se queda como está.',
+    confirmDiscard: 'Descartar',
+  },
+  errors: {
+    tooShort: 'Escribe al menos {{min}} caracteres.',
+    tooLong: 'Acórtalo a {{max}} caracteres.',
+    choiceRequired: 'Elige una opción.',
+    amountRequired: 'Escribe un importe.',
+    unknownDistrict: 'Esta zona no está disponible. Elige otra.',
+    unknownPhoto: 'Una de estas fotos ya no existe. Quítala y vuelve a añadirla.',
+    refused: 'No podemos guardarlo así. Revísalo e inténtalo de nuevo.',
+  },
+};

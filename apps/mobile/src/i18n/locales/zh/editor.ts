@@ -1,4 +1,105 @@
 import type { ChineseMessages } from '../../types';
 import type * as en from '../en';
 
-export const editor: ChineseMessages<typeof en.editor> = {};
+export const editor: ChineseMessages<typeof en.editor> = {
+  kinds: {
+    job: {
+      offer: {
+        heading: '发布招工',
+        titleExample: '例如：中餐馆请熟手炒锅',
+        bodyPrompt: '做什么、上班时间、休息几天、要不要经验……',
+      },
+      request: {
+        heading: '发布求职',
+        titleExample: '例如：五年经验保姆找工作',
+        bodyPrompt: '做过什么、会讲什么话、什么时候能上班……',
+      },
+    },
+    rental: {
+      offer: {
+        heading: '发布出租',
+        titleExample: '例如：近地铁朝南单间出租',
+        bodyPrompt: '面积、家具、水电网、交通、押金……',
+      },
+      request: {
+        heading: '发布求租',
+        titleExample: '例如：夫妻两人求租单间',
+        bodyPrompt: '几个人住、住多久、有什么要求……',
+      },
+    },
+    item: {
+      offer: {
+        heading: '出售闲置',
+        titleExample: '例如：搬家出三人沙发',
+        bodyPrompt: '品牌、尺寸、用了多久、有没有瑕疵、在哪里取……',
+      },
+      request: {
+        heading: '发布求购',
+        titleExample: '例如：求购一辆婴儿车',
+        bodyPrompt: '想要什么样的、什么时候要……',
+      },
+    },
+    help: {
+      heading: '问问邻居',
+      titleExample: '例如：哪里有讲中文的牙医？',
+      bodyPrompt: '说得越具体，邻居越好帮忙。',
+    },
+  },
+  editHeading: '编辑信息',
+  cannotEdit: '这条信息不能编辑',
+  listingType: '信息类型',
+  title: '标题',
+  question: '问题',
+  body: '详细说明',
+  requestedAmount: { job: '期望工资', rental: '预算', item: '预算' },
+  unit: '计价方式',
+  freeHint: '免费请填 0',
+  employment: '工时',
+  bedrooms: '卧室',
+  notStated: '不填',
+  moveInDate: '入住日期',
+  condition: '成色',
+  locationHeading: '在哪里？',
+  city: '城市',
+  contactHeading: '怎么联系你？',
+  contactHint: '填一种就行，打开这条信息的人都能看到。',
+  published: '发布成功',
+  updated: '修改已保存',
+  myPosts: '我的发布',
+  photos: {
+    label: '照片',
+    source: { library: '相册', camera: '拍照' },
+    cover: '封面',
+    coverHint: '点一下照片，就能设为封面。',
+    makeCover: '把第 {{number}} 张照片设为封面',
+    remove: '删除第 {{number}} 张照片',
+    retry: '重试上传第 {{number}} 张照片',
+    uploading: '正在上传第 {{number}} 张照片',
+    queued: '等待上传',
+    finishing: '正在上传照片……',
+    slow: '照片传得有点慢，还在继续上传。',
+    blocksSave: '有照片没传上，请重试或删除后再保存。',
+    denied: { library: '相册权限没有打开。', camera: '相机权限没有打开。' },
+    unavailable: { library: '照片没能打开，请再试一次。', camera: '相机没能打开，请再试一次。' },
+  },
+  draft: {
+    saved: '草稿已保存',
+    restored: '已恢复上次的草稿',
+    kept: '已存为草稿',
+    startOver: '重新填写',
+    discard: '删除草稿',
+    discardTitle: '删除这份草稿？',
+    newPostLoss: '你填写的文字和添加的照片都会被删除。',
+    editLoss: '这次的修改会丢失，原来的信息保持不变。',
+    confirmDiscard: '确定删除',
+  },
+  errors: {
+    tooShort: '请至少写 {{min}} 个字。',
+    tooLong: '最多 {{max}} 个字，请删减一些。',
+    choiceRequired: '请选一项。',
+    amountRequired: '请填写金额。',
+    unknownDistrict: '这个地区现在不能选，请换一个。',
+    unknownPhoto: '有一张照片已经不在了，请删除后重新添加。',
+    refused: '这一项没法保存，请检查后再试。',
+  },
+};
