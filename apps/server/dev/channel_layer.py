@@ -5,15 +5,17 @@ from channels.layers import InMemoryChannelLayer
 
 
 class ThreadSafeChannelLayer(InMemoryChannelLayer):
-    """Delivers on the sockets' event loop, because views send from other threads."""
+    """Runs `group_send` on the consumers' event loop.
 
-    socket_loop: asyncio.AbstractEventLoop | None = None
+    A view sends from a loop on its own thread, and the layer's asyncio queues are not thread-safe.
+    """
+
+    consumer_loop: asyncio.AbstractEventLoop | None = None
 
     async def group_add(self, group: str, channel: str) -> None:
-        self.socket_loop = asyncio.get_running_loop()
+        self.consumer_loop = asyncio.get_running_loop()
         await super().group_add(group, channel)
 
     async def group_send(self, group: str, message: dict[str, Any]) -> None:
-        if self.socket_loop:
-            delivery = super().group_send(group, message)
-            await asyncio.wrap_future(asyncio.run_coroutine_threadsafe(delivery, self.socket_loop))
+        if self.consumer_loop:
+            asyncio.run_coroutine_threadsafe(super().group_send(group, message), self.consumer_loop)

@@ -24,6 +24,9 @@ class AnswerQuerySet(models.QuerySet["Answer"]):
         has_visible_author = build_visible_author_filter("author", viewer)
         return self.filter(has_visible_author, status=AnswerStatus.VISIBLE)
 
+    def filter_unread_by(self, asker: User) -> Self:
+        return self.filter_visible_to(asker).filter(post__owner=asker, is_unread=True)
+
 
 class Answer(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
