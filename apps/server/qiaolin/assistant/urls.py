@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from qiaolin.assistant.views import AssistantView
+
+urlpatterns = [path("assistant", AssistantView.as_view())]
