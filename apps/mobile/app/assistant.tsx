@@ -1,4 +1,1 @@
-// PENDING
-export default function Pending(): null {
-  return null;
-}
+export { AssistantScreen as default } from '@/features/assistant/AssistantScreen';

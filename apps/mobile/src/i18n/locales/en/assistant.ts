@@ -1,1 +1,54 @@
-export const assistant = {};
+export const assistant = {
+  title: 'Assistant',
+  placeholder: 'Ask or say anything',
+  thinking: 'Thinking…',
+  tooLong_one: 'This message is {{count}} character too long.',
+  tooLong_other: 'This message is {{count}} characters too long.',
+  welcome: {
+    title: 'Whatever you need,\njust say it',
+    description: 'I can search, write a post for you and manage your posts.',
+  },
+  suggestions: {
+    job: 'Find restaurant work',
+    jobInDistrict: 'Find restaurant work in {{district}}',
+    rental: 'Room for rent, 900 a month',
+    item: 'Any strollers under 100?',
+    ownPosts: 'Show my posts',
+  },
+  seeAll: 'See all',
+  browse: {
+    all: 'Browse all posts',
+    job: 'Browse all jobs',
+    rental: 'Browse all rentals',
+    item: 'Browse all second-hand',
+    help: 'Browse all questions',
+  },
+  openMyPosts: 'See all in My posts',
+  postGone: 'This post is no longer available.',
+  draft: {
+    status: 'Draft · not published',
+    missing: 'Still needed',
+    edit: 'Edit in form',
+    publish: 'Publish',
+    published: 'Published',
+    openPost: 'Tap to see your post',
+    superseded: 'Replaced by a newer draft below.',
+  },
+  missingFields: {
+    jobType: 'Job type',
+    payUnit: 'Pay period',
+    rentalType: 'Rental type',
+    rent: 'Rent',
+    itemCategory: 'Category',
+    price: 'Price',
+    contact: 'A way to reach you',
+  },
+  reportReply: 'Report this reply',
+  renderFailed: 'This message can’t be shown.',
+  clear: {
+    action: 'Clear conversation',
+    title: 'Clear this conversation?',
+    description:
+      'Its messages and unpublished drafts are deleted from this phone. Posts you published stay up.',
+  },
+};
