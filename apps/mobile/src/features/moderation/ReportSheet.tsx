@@ -1,19 +1,108 @@
-// PENDING
-export type ReportTarget =
-  | { type: 'post'; postId: string; author: { id: string; displayName: string } }
-  | {
-      type: 'answer';
-      answerId: string;
-      postId: string;
-      author: { id: string; displayName: string };
-    }
-  | { type: 'assistantReply'; message: string; reply: string };
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Lock from 'lucide-react-native/icons/lock';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/api/connectivity';
+import { ReportReason } from '@/api/generated/endpoints.schemas';
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { buildOptions } from '@/components/options';
+import { RadioGroup } from '@/components/RadioGroup';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+
+import { type ReportFlowOptions, useReportFlow } from './useReportFlow';
 
 /** Asks a guest to sign in by itself. Offers Block for a target that has an author. */
-export function ReportSheet(_props: {
-  target: ReportTarget;
-  onClose: () => void;
-  onBlocked?: () => void;
-}): null {
-  return null;
+export function ReportSheet(props: ReportFlowOptions): ReactElement {
+  const { target, onClose } = props;
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const flow = useReportFlow(props);
+
+  const failureNotice = isOnline ? (
+    <ErrorBanner error={flow.error} />
+  ) : (
+    <Text variant="caption" color="textSecondary" align="center">
+      {t('errors.offline')}
+    </Text>
+  );
+
+  if (flow.authorToBlock) {
+    return (
+      <Sheet
+        title={t('moderation.block.title', { name: flow.authorToBlock.displayName })}
+        onClose={onClose}
+        footer={
+          <>
+            {failureNotice}
+            <Button
+              label={t(
+                flow.reason ? 'moderation.block.confirmWithReport' : 'moderation.block.confirm'
+              )}
+              variant="dangerFilled"
+              disabled={!isOnline}
+              isLoading={flow.isPending}
+              onPress={flow.submitStep}
+            />
+            <Button
+              label={t('common.cancel')}
+              variant="secondary"
+              disabled={flow.isPending}
+              onPress={() => flow.selectAuthorToBlock(null)}
+            />
+          </>
+        }
+      >
+        <RowGroup>
+          <Row icon={EyeOff} label={t('moderation.block.hidesContent')} />
+          <Row icon={Lock} label={t('moderation.block.isPrivate')} />
+          <Row icon={Undo2} label={t('moderation.block.isReversible')} />
+        </RowGroup>
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet
+      title={t(`moderation.report.${target.type}.title`)}
+      description={t(`moderation.report.${target.type}.description`)}
+      onClose={onClose}
+      footer={
+        <>
+          {failureNotice}
+          <Button
+            label={t('moderation.report.send')}
+            disabled={!isOnline || !flow.reason}
+            isLoading={flow.isPending}
+            onPress={flow.submitStep}
+          />
+        </>
+      }
+    >
+      <RadioGroup
+        label={t('moderation.report.reasonLabel')}
+        options={buildOptions(ReportReason, (reason) => t(`moderation.reason.${reason}`))}
+        value={flow.reason}
+        onChange={flow.setReason}
+      />
+      {target.type !== 'assistantReply' && (
+        <RowGroup>
+          <Row
+            icon={UserRoundX}
+            color="danger"
+            label={t(`moderation.report.${target.type}.block`)}
+            trailing={null}
+            disabled={flow.isPending}
+            onPress={() => flow.selectAuthorToBlock(target.author)}
+          />
+        </RowGroup>
+      )}
+    </Sheet>
+  );
 }
