@@ -1,11 +1,7 @@
 import pytest
 
-from test.clients import get_titles
 from test.factories import HelpFactory
-
-
-def search_titles(client, query):
-    return get_titles(client.get("/posts", {"cityId": "us-new-york", "q": query}))
+from test.search.matching import search_titles
 
 
 @pytest.mark.parametrize(
