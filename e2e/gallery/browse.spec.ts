@@ -59,3 +59,19 @@ test('failed list', async ({ page, t, capture }) => {
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await capture('list-error');
 });
+
+test('search across categories', async ({ page, t, capture }) => {
+  const searches = ['炒锅', '法拉盛 单间', 'iphone', '双人床'].map((query) => ({ query }));
+  await openApp(page, '/browse', { stores: { 'private.recentSearches': { searches } } });
+  await expect(page.getByRole('link').first()).toBeVisible();
+  await capture('list-search');
+
+  await page.getByRole('searchbox').fill('单间');
+  await page.getByRole('radio', { name: t('posts.category.rental') }).click();
+  await page.getByRole('button', { name: t('posts.amountLabel.item') }).click();
+  await page.getByLabel(t('postList.filters.maxPrice')).fill('1000');
+  await capture('list-price-sheet');
+
+  await page.getByRole('button', { name: t('postList.filters.apply') }).click();
+  await capture('list-search-filtered');
+});

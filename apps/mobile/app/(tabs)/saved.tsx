@@ -1,4 +1,1 @@
-// PENDING
-export default function Pending(): null {
-  return null;
-}
+export { SavedScreen as default } from '@/features/saved-items/SavedScreen';

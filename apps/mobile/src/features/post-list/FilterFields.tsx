@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   type Category,
-  type City,
   Employment,
   ListingType,
   PayUnit,
@@ -14,11 +15,14 @@ import {
 import { ChipGroup } from '@/components/ChipGroup';
 import { Field } from '@/components/Field';
 import { buildOptions } from '@/components/options';
+import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
+import { getCityName } from '@/features/cities/cities';
+import { useCity } from '@/features/cities/useCity';
 import { DistrictField } from '@/features/posts/DistrictField';
 import { getCurrencySymbol } from '@/i18n/amounts';
 import { spacing } from '@/theme';
@@ -27,9 +31,23 @@ import type { FilterFormValues } from './filterForm';
 
 type PricedCategory = Exclude<Category, 'help'>;
 
-export function DistrictFilter({ city }: { city: City }): ReactElement {
+export function RegionFilters(): ReactElement {
+  const { t } = useTranslation();
+  const city = useCity();
   const { field } = useController<FilterFormValues, 'district'>({ name: 'district' });
-  return <DistrictField city={city} value={field.value} onChange={field.onChange} />;
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon={MapPin}
+          label={t('postList.filters.city')}
+          value={getCityName(city)}
+          onPress={() => router.push('/city-picker')}
+        />
+      </RowGroup>
+      <DistrictField city={city} value={field.value} onChange={field.onChange} />
+    </>
+  );
 }
 
 export function ListingTypeFilter({ category }: { category: PricedCategory }): ReactElement {
@@ -79,13 +97,7 @@ export function JobFilters(): ReactElement {
   );
 }
 
-export function PriceFilter({
-  category,
-  currency,
-}: {
-  category: PricedCategory;
-  currency: string;
-}): ReactElement {
+export function PriceFilter({ category }: { category: PricedCategory }): ReactElement {
   const { t } = useTranslation();
   const { field } = useController<FilterFormValues, 'priceUnit'>({ name: 'priceUnit' });
   const unitOptions = buildOptions<PayUnit | RentUnit>(
@@ -104,22 +116,17 @@ export function PriceFilter({
           />
         )}
         <View style={styles.priceRange}>
-          <PriceBoundField name="minPrice" currency={currency} />
-          <PriceBoundField name="maxPrice" currency={currency} />
+          <PriceBoundField name="minPrice" />
+          <PriceBoundField name="maxPrice" />
         </View>
       </View>
     </Field>
   );
 }
 
-function PriceBoundField({
-  name,
-  currency,
-}: {
-  name: 'minPrice' | 'maxPrice';
-  currency: string;
-}): ReactElement {
+function PriceBoundField({ name }: { name: 'minPrice' | 'maxPrice' }): ReactElement {
   const { t } = useTranslation();
+  const { currency } = useCity();
   const { field, fieldState } = useController<FilterFormValues, typeof name>({ name });
   return (
     <View style={styles.priceBound}>

@@ -1,8 +1,10 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { usePathname } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
+import type { Category } from '@/api/generated/endpoints.schemas';
 import { Field } from '@/components/Field';
 import { SearchField } from '@/components/SearchField';
 import { MAX_QUERY_LENGTH } from '@/features/posts/postFilters';
@@ -13,69 +15,97 @@ import { useDictation } from '@/features/voice/useDictation';
 import { countCharacters } from '@/i18n/text';
 import { spacing } from '@/theme';
 
+import { RecentSearches } from './RecentSearches';
+import { recordRecentSearch } from './recentSearchesStore';
+
 const SEARCH_DELAY_MS = 350;
 
 interface KeywordSearchProps {
   query: string;
-  placeholder: string;
+  category: Category | undefined;
   autoFocus: boolean;
   onSearch: (query: string) => void;
   /** Controls beside the field. */
   children: ReactNode;
 }
 
-/** Holds the typed text itself, so that a keystroke does not re-render the list. */
+/**
+ * Holds the typed text itself, so that a keystroke does not re-render the list. A query becomes a
+ * recent search when it is submitted, dictated, or followed by opening a post.
+ */
 export function KeywordSearch({
   query,
-  placeholder,
+  category,
   autoFocus,
   onSearch,
   children,
 }: KeywordSearchProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(query);
+  const [hasBeenFocused, setHasBeenFocused] = useState(autoFocus);
   const [previousQuery, setPreviousQuery] = useState(query);
   if (query !== previousQuery) {
     setPreviousQuery(query);
     if (query === '') setText('');
   }
 
-  const isTooLong = countCharacters(text.trim()) > MAX_QUERY_LENGTH;
-  const scheduleSearch = useDebouncedCallback(() => {
-    if (!isTooLong) onSearch(text.trim());
+  const isPostOpen = usePathname().startsWith('/posts/');
+  useEffect(() => {
+    if (isPostOpen) recordRecentSearch(query, category);
+  }, [isPostOpen, query, category]);
+
+  const scheduleSearch = useDebouncedCallback((newText: string) => {
+    if (!isTooLong(newText)) onSearch(newText);
   }, SEARCH_DELAY_MS);
 
   function changeText(newText: string): void {
     setText(newText);
-    scheduleSearch();
+    scheduleSearch(newText);
+  }
+
+  function submitText(newText: string): void {
+    changeText(newText);
+    if (isTooLong(newText)) return;
+    scheduleSearch.flush();
+    recordRecentSearch(newText.trim(), category);
+    Keyboard.dismiss();
   }
 
   const dictation = useDictation({
-    onTranscript: (transcript) => changeText(appendTranscript(text, transcript)),
+    onTranscript: (transcript) => submitText(appendTranscript(text, transcript)),
   });
+  const error = isTooLong(text) ? t('postList.queryTooLong', { count: MAX_QUERY_LENGTH }) : '';
 
   return (
-    <View style={styles.container}>
-      <Field
-        error={isTooLong ? t('postList.queryTooLong', { count: MAX_QUERY_LENGTH }) : undefined}
-      >
-        <View style={styles.row}>
-          <View style={styles.field}>
-            <SearchField
-              value={text}
-              placeholder={placeholder}
-              autoFocus={autoFocus}
-              emptyAccessory={<DictationButton dictation={dictation} />}
-              onChangeText={changeText}
-              onSubmitEditing={() => scheduleSearch.flush()}
-            />
+    <>
+      <View style={styles.container}>
+        <Field error={error}>
+          <View style={styles.row}>
+            <View style={styles.field}>
+              <SearchField
+                value={text}
+                placeholder={t(`postList.searchPlaceholder.${category ?? 'all'}`)}
+                autoFocus={autoFocus}
+                emptyAccessory={<DictationButton dictation={dictation} />}
+                onFocus={() => setHasBeenFocused(true)}
+                onChangeText={changeText}
+                onSubmitEditing={() => submitText(text)}
+              />
+            </View>
+            {children}
           </View>
-          {children}
-        </View>
-      </Field>
-      <DictationStrip dictation={dictation} />
-    </View>
+        </Field>
+        <DictationStrip dictation={dictation} />
+      </View>
+      {hasBeenFocused && text === '' && (
+        <RecentSearches category={category} onSelect={submitText} />
+      )}
+    </>
   );
+}
+
+function isTooLong(text: string): boolean {
+  return countCharacters(text.trim()) > MAX_QUERY_LENGTH;
 }
 
 const styles = StyleSheet.create({

@@ -10,28 +10,30 @@ import { getCityName, getDistrictLabel } from '@/features/cities/cities';
 import { useCity } from '@/features/cities/useCity';
 import { type PostFilters, postFiltersSchema } from '@/features/posts/postFilters';
 import { usePostListQuery } from '@/features/posts/postQueries';
+import { useMarkSearchSeen } from '@/features/saved-items/useMarkSearchSeen';
 
+import { CategoryChips } from './CategoryChips';
 import { FilterButton } from './FilterButton';
-import { FilterSheet } from './FilterSheet';
+import { FilterChips } from './FilterChips';
+import { type FilterScope, FilterSheet } from './FilterSheet';
 import { KeywordSearch } from './KeywordSearch';
+import { normalizeFilters } from './normalizeFilters';
 import { PostResults } from './PostResults';
-import { SubtypeChips } from './SubtypeChips';
 
 /** One category's list, or the search across categories if the route names none. */
 export function PostListScreen(): ReactElement {
   const { t } = useTranslation();
   const city = useCity();
-  const routeParams = useLocalSearchParams();
-  const [selectedFilters, setSelectedFilters] = useState(() =>
-    postFiltersSchema.parse(routeParams)
-  );
-  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const routeFilters = normalizeFilters(postFiltersSchema.parse(useLocalSearchParams()), city);
+  const [selectedFilters, setSelectedFilters] = useState(routeFilters);
+  const [openSheetScope, setOpenSheetScope] = useState<FilterScope | null>(null);
 
-  // A district stops applying when the user changes city.
-  const district = city.districts.find(({ name }) => name === selectedFilters.district)?.name;
-  const filters = { ...selectedFilters, district };
-  const { category } = filters;
+  const fixedCategory = routeFilters.category;
+  const filters = normalizeFilters(selectedFilters, city);
+  const { category, q, district } = filters;
+  const search = { cityId: city.id, filters };
   const query = usePostListQuery({ ...filters, cityId: city.id });
+  useMarkSearchSeen(search, query.data);
 
   function updateFilters(changes: PostFilters): void {
     setSelectedFilters((current) => ({ ...current, ...changes }));
@@ -39,7 +41,9 @@ export function PostListScreen(): ReactElement {
 
   return (
     <Screen cachedAt={query.dataUpdatedAt}>
-      <ScreenHeader title={category ? t(`posts.category.${category}`) : t('postList.searchTitle')}>
+      <ScreenHeader
+        title={t(fixedCategory ? `posts.category.${fixedCategory}` : 'postList.searchTitle')}
+      >
         <Pill
           icon={MapPin}
           label={
@@ -47,28 +51,39 @@ export function PostListScreen(): ReactElement {
               ? getDistrictLabel(city.id, district)
               : t('postList.wholeCity', { city: getCityName(city) })
           }
-          onPress={() => setIsFilterSheetOpen(true)}
+          onPress={() => setOpenSheetScope('all')}
         />
       </ScreenHeader>
       <KeywordSearch
-        query={filters.q ?? ''}
-        placeholder={t(`postList.searchPlaceholder.${category ?? 'all'}`)}
-        autoFocus={!category && !filters.q}
-        onSearch={(q) => updateFilters({ q: q || undefined })}
+        query={q ?? ''}
+        category={category}
+        autoFocus={!fixedCategory && !routeFilters.q}
+        onSearch={(newQuery) => updateFilters({ q: newQuery })}
       >
-        <FilterButton filters={filters} onPress={() => setIsFilterSheetOpen(true)} />
+        <FilterButton filters={filters} onPress={() => setOpenSheetScope('all')} />
       </KeywordSearch>
-      <SubtypeChips filters={filters} onChange={updateFilters} />
+      {!fixedCategory && (
+        <CategoryChips
+          value={category}
+          onChange={(newCategory) => setSelectedFilters({ category: newCategory, q, district })}
+        />
+      )}
+      <FilterChips
+        filters={filters}
+        onChange={updateFilters}
+        onPricePress={() => setOpenSheetScope('price')}
+      />
       <PostResults
         query={query}
-        filters={filters}
-        onClearFilters={() => setSelectedFilters({ category })}
+        search={search}
+        onClearFilters={() => setSelectedFilters({ category: fixedCategory })}
       />
-      {isFilterSheetOpen && (
+      {openSheetScope && (
         <FilterSheet
+          scope={openSheetScope}
           filters={filters}
           onApply={updateFilters}
-          onClose={() => setIsFilterSheetOpen(false)}
+          onClose={() => setOpenSheetScope(null)}
         />
       )}
     </Screen>

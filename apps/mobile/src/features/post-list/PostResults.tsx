@@ -1,87 +1,70 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PostCard } from '@/api/generated/endpoints.schemas';
-import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { useBottomPadding } from '@/components/useBottomPadding';
-import { getCityName } from '@/features/cities/cities';
-import { useCity } from '@/features/cities/useCity';
-import { openNewPostEditor } from '@/features/post-editor/openEditor';
-import type { PostFilters } from '@/features/posts/postFilters';
-import { CATEGORY_ICONS, CATEGORY_TONES } from '@/features/posts/postIcons';
 import { renderPostListCard } from '@/features/posts/PostListCard';
 import { PostListSkeleton } from '@/features/posts/PostListSkeleton';
-import { spacing } from '@/theme';
+import { getSearchKey, type Search } from '@/features/saved-items/savedSearchesStore';
+import { SaveSearchButton } from '@/features/saved-items/SaveSearchButton';
+import { createThemedStyles, radius, sizes, spacing } from '@/theme';
 
+import { EmptyList, NoMatches } from './EmptyResults';
 import { GRID_CELL_PADDING, PostGridSkeleton, renderPostGridCard } from './PostGridCard';
 
-interface NoResultsProps {
-  filters: PostFilters;
+interface PostResultsProps {
+  query: UseInfiniteQueryResult<PostCard[]>;
+  search: Search;
   onClearFilters: () => void;
 }
 
-interface PostResultsProps extends NoResultsProps {
-  query: UseInfiniteQueryResult<PostCard[]>;
-}
-
-export function PostResults({ query, filters, onClearFilters }: PostResultsProps): ReactElement {
-  const paddingBottom = useBottomPadding();
-  const isGrid = filters.category === 'item';
+export function PostResults({ query, search, onClearFilters }: PostResultsProps): ReactElement {
+  const styles = useStyles();
+  const bottomPadding = useBottomPadding();
+  const { category, ...narrowingFilters } = search.filters;
+  const isGrid = category === 'item';
+  const isFiltered = Object.values(narrowingFilters).some((value) => value !== undefined);
+  const hasSaveButton = isFiltered && Boolean(query.data?.length);
   return (
-    <PagedList
-      // New filters remount the list, which scrolls it to the top.
-      key={JSON.stringify(filters)}
-      query={query}
-      numColumns={isGrid ? 2 : 1}
-      renderItem={isGrid ? renderPostGridCard : renderPostListCard}
-      skeleton={isGrid ? <PostGridSkeleton /> : <PostListSkeleton />}
-      emptyState={<NoResults filters={filters} onClearFilters={onClearFilters} />}
-      contentContainerStyle={{
-        flexGrow: 1,
-        paddingTop: spacing.xs,
-        paddingBottom,
-        paddingHorizontal: spacing.lg - (isGrid ? GRID_CELL_PADDING : 0),
-      }}
-    />
-  );
-}
-
-function NoResults({ filters, onClearFilters }: NoResultsProps): ReactElement {
-  const { t } = useTranslation();
-  const city = useCity();
-  const { category, ...narrowingFilters } = filters;
-
-  if (Object.values(narrowingFilters).some((value) => value !== undefined)) {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={
-          filters.q
-            ? t('postList.empty.noQueryMatch', { query: filters.q })
-            : t('postList.empty.noFilterMatch')
+    <>
+      <PagedList
+        // A new search remounts the list, which scrolls it to the top.
+        key={getSearchKey(search)}
+        query={query}
+        numColumns={isGrid ? 2 : 1}
+        renderItem={isGrid ? renderPostGridCard : renderPostListCard}
+        skeleton={isGrid ? <PostGridSkeleton /> : <PostListSkeleton />}
+        emptyState={
+          isFiltered ? (
+            <NoMatches search={search} onClearFilters={onClearFilters} />
+          ) : (
+            <EmptyList search={search} />
+          )
         }
-        description={t('postList.empty.noMatchHint')}
-        action={{ label: t('postList.empty.clearFilters'), onPress: onClearFilters }}
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingTop: spacing.sm,
+          paddingBottom: bottomPadding + (hasSaveButton ? sizes.touchTarget : 0),
+          paddingHorizontal: spacing.lg - (isGrid ? GRID_CELL_PADDING : 0),
+        }}
       />
-    );
-  }
-  return (
-    <EmptyState
-      icon={category ? CATEGORY_ICONS[category] : SearchX}
-      tone={category && CATEGORY_TONES[category]}
-      title={t('postList.empty.title', { city: getCityName(city) })}
-      description={t('postList.empty.description')}
-      action={
-        category && {
-          label: t('posts.create'),
-          icon: Plus,
-          onPress: () => openNewPostEditor(category),
-        }
-      }
-    />
+      {hasSaveButton && (
+        <SaveSearchButton search={search} style={[styles.saveButton, { bottom: bottomPadding }]} />
+      )}
+    </>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  saveButton: {
+    position: 'absolute',
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.composerBorder,
+    borderRadius: radius.full,
+    backgroundColor: colors.accentSoft,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
+  },
+}));

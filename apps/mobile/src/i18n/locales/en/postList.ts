@@ -9,6 +9,9 @@ export const postList = {
   },
   queryTooLong: 'A search can have up to {{count}} characters. Use fewer words.',
   all: 'All',
+  section: 'Section',
+  recentSearches: 'Recent searches',
+  clearRecentSearches: 'Clear recent searches',
   wholeCity: '{{city}}',
   filters: {
     title: 'Filters',

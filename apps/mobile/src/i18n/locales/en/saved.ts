@@ -24,6 +24,7 @@ export const saved = {
     savedHint: 'Saved. New posts are counted in the Saved tab.',
     remove: 'Remove the search {{title}}',
     removed: 'Search removed',
+    cityChanged: 'City changed to {{city}}',
     allCategories: 'All posts',
     newCount_one: '{{count}} new',
     newCount_other: '{{count}} new',

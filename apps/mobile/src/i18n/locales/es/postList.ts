@@ -11,6 +11,9 @@ export const postList: typeof en.postList = {
   },
   queryTooLong: 'Una búsqueda admite hasta {{count}} caracteres. Usa menos palabras.',
   all: 'Todo',
+  section: 'Sección',
+  recentSearches: 'Búsquedas recientes',
+  clearRecentSearches: 'Borrar búsquedas recientes',
   wholeCity: '{{city}}',
   filters: {
     title: 'Filtros',

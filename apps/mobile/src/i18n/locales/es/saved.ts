@@ -26,6 +26,7 @@ export const saved: typeof en.saved = {
     savedHint: 'Listo. Verás las novedades en Guardados.',
     remove: 'Quitar la búsqueda {{title}}',
     removed: 'Búsqueda eliminada',
+    cityChanged: 'Ciudad cambiada a {{city}}',
     allCategories: 'Todos los anuncios',
     newCount_one: '{{count}} nuevo',
     newCount_other: '{{count}} nuevos',

@@ -12,6 +12,9 @@ export const postList: ChineseMessages<typeof en.postList> = {
   },
   queryTooLong: '最多搜索 {{count}} 个字，请少写几个词。',
   all: '全部',
+  section: '板块',
+  recentSearches: '最近搜索',
+  clearRecentSearches: '清除最近搜索',
   wholeCity: '{{city}} · 全城',
   filters: {
     title: '筛选',

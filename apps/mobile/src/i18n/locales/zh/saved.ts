@@ -26,6 +26,7 @@ export const saved: ChineseMessages<typeof en.saved> = {
     savedHint: '已保存，有新信息会在“收藏”里标出。',
     remove: '删除搜索：{{title}}',
     removed: '已删除搜索',
+    cityChanged: '已切换到{{city}}',
     allCategories: '全部信息',
     newCount_other: '新增 {{count}} 条',
     newCountOverflow: '新增 {{count}}+ 条',
