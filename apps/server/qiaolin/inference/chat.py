@@ -8,8 +8,8 @@ from django.conf import settings
 from qiaolin.inference.errors import InferenceError
 from qiaolin.inference.transport import post_to_model
 
-# A chat template may supply the opening tag itself, so that only the closing one is generated.
-REASONING_PATTERN = re.compile(r"\A.*?</think>|\A\s*<think>.*", re.DOTALL)
+REASONING_START_TAG = "<think>"
+REASONING_END_TAG = "</think>"
 # PostgreSQL refuses NUL, and UTF-8 cannot encode a lone surrogate.
 UNENCODABLE_PATTERN = re.compile("[\x00\ud800-\udfff]")
 
@@ -45,17 +45,25 @@ def complete_chat(
         timeout_seconds=timeout_seconds or settings.CHAT_TIMEOUT_SECONDS,
         json=body,
     )
-    return extract_reply(completion)
-
-
-def extract_reply(completion: object) -> str:
-    match completion:
-        case {"choices": [{"finish_reason": "stop", "message": {"content": str(content)}}, *_]}:
-            reply = UNENCODABLE_PATTERN.sub("", REASONING_PATTERN.sub("", content)).strip()
-        case {"choices": [{"finish_reason": "length"}, *_]}:
-            raise InferenceError("The reply was cut off at max_tokens or the context size.")
-        case _:
-            raise InferenceError("The response is not a finished chat completion.")
+    reply = strip_reasoning(extract_content(completion), messages).strip()
     if not reply:
         raise InferenceError("The reply is empty.")
     return reply
+
+
+def extract_content(completion: object) -> str:
+    match completion:
+        case {"choices": [{"finish_reason": "stop", "message": {"content": str(content)}}, *_]}:
+            return UNENCODABLE_PATTERN.sub("", content)
+        case {"choices": [{"finish_reason": "length"}, *_]}:
+            raise InferenceError("The reply was cut off at max_tokens or the context size.")
+    raise InferenceError("The response is not a finished chat completion.")
+
+
+def strip_reasoning(content: str, messages: Sequence[Mapping[str, str]]) -> str:
+    _, end_tag, reply = content.partition(REASONING_END_TAG)
+    if content.lstrip().startswith(REASONING_START_TAG):
+        return reply
+    # Some chat templates supply the start tag, so a lone end tag counts unless it is the user's.
+    is_quoted = any(REASONING_END_TAG in message["content"] for message in messages)
+    return reply if end_tag and not is_quoted else content

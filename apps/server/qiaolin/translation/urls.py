@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from qiaolin.translation.views import LanguageListView, SpeechTranslationView, TextTranslationView
+
+urlpatterns = [
+    path("translate/text", TextTranslationView.as_view()),
+    path("translate/speech", SpeechTranslationView.as_view()),
+    path("translate/languages", LanguageListView.as_view()),
+]
