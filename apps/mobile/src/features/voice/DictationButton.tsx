@@ -26,7 +26,7 @@ export function DictationButton({
       icon={Mic}
       label={t('voice.dictate')}
       disabled={dictation.isActive}
-      onPress={() => dictation.start()}
+      onPress={() => void dictation.start()}
     />
   );
 }

@@ -36,6 +36,7 @@ export function VoiceComposer({ autoStartDictation, ...props }: VoiceComposerPro
     <View style={styles.container}>
       <DictationStrip dictation={dictation} />
       <Composer
+        accessory={canDictate && <DictationButton dictation={dictation} />}
         emptyAccessory={canDictate && <DictationButton variant="primary" dictation={dictation} />}
         {...props}
       />

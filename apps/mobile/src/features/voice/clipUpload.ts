@@ -39,7 +39,7 @@ export function uploadClip({ clipUri, from, to, onChange, onEnd }: UploadOptions
     const upload = {
       attemptNumber: attemptCount,
       error: null,
-      retry: sendAttempt,
+      retry: () => void sendAttempt(),
       discard: () => endUpload(null),
     };
     onChange(upload);

@@ -1,1 +1,92 @@
-export const translate = {};
+export const translate = {
+  title: 'Translate',
+  mode: 'Mode',
+  from: { title: 'Translate from', current: 'From: {{language}}' },
+  to: { title: 'Translate to', current: 'To: {{language}}' },
+  swap: 'Swap languages',
+  speak: 'Listen',
+  stop: 'Stop',
+  enlarge: 'Enlarge',
+  rotate: 'Turn the text around',
+  accuracyNote: 'Machine translation can be wrong. Check doses and amounts.',
+  languages: {
+    zh: 'Simplified Chinese',
+    'zh-Hant': 'Traditional Chinese',
+    en: 'English',
+    es: 'Spanish',
+    fr: 'French',
+    it: 'Italian',
+    pt: 'Portuguese',
+    de: 'German',
+    ja: 'Japanese',
+    ko: 'Korean',
+  },
+  text: {
+    title: 'Text',
+    input: 'Text to translate',
+    placeholder: 'Type or paste text',
+    counter: '{{length, number}} / {{limit, number}}',
+    tooLong: 'That’s over {{limit, number}} characters. Translate it in parts.',
+    submit: 'Translate',
+  },
+  conversation: {
+    title: 'Conversation',
+    faceToFace: 'Face to face',
+    pending: 'Translating…',
+    save: 'Save conversation',
+    saved: 'Saved',
+    empty: {
+      title: 'Take turns speaking',
+      description:
+        'Tap your microphone, speak, then tap again. Nothing is kept after you leave unless you save it.',
+    },
+    autoSpeak: {
+      label: 'Read translations aloud',
+      enabled: 'Translations are read aloud',
+      disabled: 'Translations are read only when you tap',
+    },
+    clear: {
+      title: 'Clear this conversation?',
+      description: 'Anything you haven’t saved will be lost.',
+    },
+    denied: {
+      title: 'Conversations need the microphone',
+      description:
+        'Qiaolin records only after you tap a microphone, and deletes the recording once it’s translated.',
+      useText: 'Type instead',
+    },
+  },
+  phrases: {
+    title: 'Phrases',
+    open: 'Use offline phrases',
+    topic: 'Topic',
+    note: 'Phrases work offline in Chinese, English and Spanish. Tap one to enlarge it.',
+    topics: {
+      clinic: 'Clinic',
+      pharmacy: 'Pharmacy',
+      bank: 'Bank',
+      travel: 'Travel',
+      renting: 'Renting',
+      work: 'Work',
+    },
+  },
+  saved: {
+    title: 'Saved conversations',
+    added: 'Saved on this phone',
+    deleted: 'Conversation deleted',
+    full: 'There’s no room for more. Delete a saved conversation first.',
+    storageNote: 'Kept only on this phone. Signing out deletes them.',
+    turnCount_one: '{{count}} turn',
+    turnCount_other: '{{count}} turns',
+    empty: {
+      title: 'No saved conversations',
+      description: 'Save one to reread later what the doctor or the bank told you.',
+      action: 'Back to Translate',
+    },
+    delete: {
+      label: 'Delete conversation',
+      title: 'Delete this conversation?',
+      description: 'This phone has the only copy, so it can’t be restored.',
+    },
+  },
+};

@@ -1,4 +1,92 @@
 import type { ChineseMessages } from '../../types';
 import type * as en from '../en';
 
-export const translate: ChineseMessages<typeof en.translate> = {};
+export const translate: ChineseMessages<typeof en.translate> = {
+  title: '翻译',
+  mode: '翻译方式',
+  from: { title: '原文语言', current: '原文：{{language}}' },
+  to: { title: '翻译成', current: '译文：{{language}}' },
+  swap: '互换语言',
+  speak: '朗读',
+  stop: '停止',
+  enlarge: '放大',
+  rotate: '把文字转向对方',
+  accuracyNote: '机器翻译可能出错，药量和金额请再核对。',
+  languages: {
+    zh: '简体中文',
+    'zh-Hant': '繁體中文',
+    en: '英语',
+    es: '西班牙语',
+    fr: '法语',
+    it: '意大利语',
+    pt: '葡萄牙语',
+    de: '德语',
+    ja: '日语',
+    ko: '韩语',
+  },
+  text: {
+    title: '文字',
+    input: '要翻译的文字',
+    placeholder: '输入或粘贴文字',
+    counter: '{{length, number}} / {{limit, number}}',
+    tooLong: '超过 {{limit, number}} 个字了，请分段翻译。',
+    submit: '翻译',
+  },
+  conversation: {
+    title: '对话',
+    faceToFace: '面对面',
+    pending: '正在翻译…',
+    save: '保存对话',
+    saved: '已保存',
+    empty: {
+      title: '你一句，我一句',
+      description: '点自己的麦克风说话，说完再点一下。没保存的对话，离开后就会清除。',
+    },
+    autoSpeak: {
+      label: '自动朗读译文',
+      enabled: '已打开自动朗读',
+      disabled: '已关闭自动朗读',
+    },
+    clear: {
+      title: '清空这段对话？',
+      description: '没保存的内容将无法找回。',
+    },
+    denied: {
+      title: '对话翻译需要用麦克风',
+      description: '只在你点麦克风后录音，翻译完就删除。',
+      useText: '改用文字翻译',
+    },
+  },
+  phrases: {
+    title: '常用句',
+    open: '用离线常用句',
+    topic: '场景',
+    note: '常用句有中文、英语和西班牙语，没网也能用。点句子可以放大。',
+    topics: {
+      clinic: '看病',
+      pharmacy: '药房',
+      bank: '银行',
+      travel: '出行',
+      renting: '租房',
+      work: '工作',
+    },
+  },
+  saved: {
+    title: '保存的对话',
+    added: '已保存到这部手机',
+    deleted: '对话已删除',
+    full: '存不下了，请先删除一段保存的对话。',
+    storageNote: '只保存在这部手机上，退出登录后会删除。',
+    turnCount_other: '{{count}} 句',
+    empty: {
+      title: '还没有保存的对话',
+      description: '把对话存下来，医生或银行说过的话随时能再看。',
+      action: '返回翻译',
+    },
+    delete: {
+      label: '删除对话',
+      title: '删除这段对话？',
+      description: '它只保存在这部手机上，删除后无法找回。',
+    },
+  },
+};

@@ -1,0 +1,1 @@
+export { TranslateLayout as default } from '@/features/translate/TranslateLayout';

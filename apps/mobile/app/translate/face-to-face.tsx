@@ -1,0 +1,1 @@
+export { FaceToFaceScreen as default } from '@/features/translate/conversation/FaceToFaceScreen';

@@ -1,0 +1,1 @@
+export { LargeTextScreen as default } from '@/features/translate/large-text/LargeTextScreen';

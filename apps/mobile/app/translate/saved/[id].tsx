@@ -1,0 +1,1 @@
+export { SavedConversationScreen as default } from '@/features/translate/saved/SavedConversationScreen';

@@ -1,0 +1,1 @@
+export { SavedConversationListScreen as default } from '@/features/translate/saved/SavedConversationListScreen';
