@@ -14,8 +14,7 @@ from qiaolin.accounts.authentication import BearerAuthentication, get_viewer
 from qiaolin.accounts.models import User
 from qiaolin.answers.access import get_help_post
 from qiaolin.answers.events import get_thread_group
-from qiaolin.answers.models import Answer
-from qiaolin.answers.serializers import AnswerSerializer, SubscriptionSerializer
+from qiaolin.answers.serializers import SubscriptionSerializer
 from qiaolin.common.errors import ApiError, ErrorCode
 from qiaolin.common.exception_handler import convert_exception
 from qiaolin.common.serializers import validate_input
@@ -72,12 +71,10 @@ class ThreadConsumer(AsyncJsonWebsocketConsumer):
         await self.channel_layer.group_add(group, self.channel_name)
         self.groups.append(group)
 
-    async def answer_created(self, event: dict[str, str]) -> None:
-        """Handle the channel layer's `answer.created` event."""
-        if answer := await find_visible_answer(self.viewer, event["answer_id"]):
-            await self.send_json(
-                {"type": "answer.created", "answer": AnswerSerializer(answer).data}
-            )
+    async def answer_created(self, event: dict[str, Any]) -> None:
+        """Forward the channel layer's `answer.created`, unless the viewer blocks its author."""
+        if self.viewer is None or str(self.viewer.id) not in event["blocker_ids"]:
+            await self.send_json({"type": "answer.created", "answer": event["answer"]})
 
 
 def parse_message(text: str | None) -> object:
@@ -100,9 +97,3 @@ def authenticate_handshake(headers: dict[bytes, bytes]) -> User | None:
     request = HttpRequest()
     request.META["HTTP_AUTHORIZATION"] = headers.get(b"authorization", b"")
     return get_viewer(Request(request, authenticators=[BearerAuthentication()]))
-
-
-@database_sync_to_async
-def find_visible_answer(viewer: User | None, answer_id: str) -> Answer | None:
-    answers = Answer.objects.filter_visible_to(viewer).select_related("author")
-    return answers.filter(id=answer_id).first()

@@ -13,7 +13,6 @@ from qiaolin.answers.events import publish_answer_created
 from qiaolin.answers.models import Answer, AnswerStatus
 from qiaolin.common.errors import ApiError, ErrorCode
 from qiaolin.common.quotas import Quota, consume_quota
-from qiaolin.posts.choices import Category
 from qiaolin.posts.models import Post
 from qiaolin.posts.services import check_not_removed, lock_post
 
@@ -24,6 +23,7 @@ DAILY_ANSWER_QUOTA = Quota("answers", limit=100)
 def create_answer(
     *, post: Post, author: User, body: str, idempotency_key: str | None = None
 ) -> Answer:
+    """Add an answer to the help post `post`, and announce it after commit."""
     lock_user(author)
     post = lock_post(post)
     if idempotency_key and (
@@ -80,8 +80,6 @@ def mark_thread_read(*, post: Post) -> None:
 
 
 def check_accepts_answers(post: Post) -> None:
-    if post.category != Category.HELP:
-        raise ApiError(ErrorCode.NOT_FOUND, "Only a post of category help has an answer thread.")
     check_not_removed(post)
     if not post.is_active:
         raise ApiError(ErrorCode.POST_CLOSED, "A closed post takes no answers.")

@@ -12,7 +12,7 @@ from qiaolin.accounts.sessions import create_session
 from qiaolin.answers.events import get_thread_group
 from test.answers.api import send_answer
 from test.clients import create_client
-from test.factories import HelpFactory, JobFactory
+from test.factories import HelpFactory, JobFactory, UserFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -85,6 +85,17 @@ async def test_answer_of_a_blocked_author_is_not_delivered(open_socket, user, po
 
     await create_answer(user, post, "Blocked")
     await create_answer(post.owner, post, "Visible")
+
+    assert await receive_body(socket) == "Visible"
+
+
+async def test_answer_of_a_suspended_author_is_not_delivered(open_socket, user, post):
+    suspended_user = await database_sync_to_async(UserFactory)(status="suspended")
+    socket = await open_socket()
+    await subscribe_to_thread(socket, post.id)
+
+    await create_answer(suspended_user, post, "Suspended")
+    await create_answer(user, post, "Visible")
 
     assert await receive_body(socket) == "Visible"
 
