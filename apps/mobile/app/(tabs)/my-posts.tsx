@@ -1,4 +1,1 @@
-// PENDING
-export default function Pending(): null {
-  return null;
-}
+export { MyPostsScreen as default } from '@/features/my-posts/MyPostsScreen';

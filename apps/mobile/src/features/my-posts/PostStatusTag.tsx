@@ -1,6 +1,14 @@
-// PENDING: "Active · 29 days left", "Expired", "Closed", "Under review", "Removed".
-import type { Post } from '@/api/generated/endpoints.schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function PostStatusTag(_props: { post: Post }): null {
-  return null;
+import type { PostLifecycle } from '@/api/generated/endpoints.schemas';
+import { Tag } from '@/components/Tag';
+
+import { buildStatusTag } from './postStatus';
+
+export function PostStatusTag({ post }: { post: PostLifecycle }): ReactElement {
+  const { t } = useTranslation();
+  const { label, tone } = buildStatusTag(post, t);
+  const prefix = post.status === 'active' ? `${t('myPosts.status.active')} · ` : '';
+  return <Tag label={`${prefix}${label}`} tone={tone} />;
 }
