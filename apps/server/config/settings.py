@@ -87,7 +87,7 @@ LOGGING = {
     },
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["stderr"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+    "loggers": {"django": {"handlers": [], "level": "ERROR"}, "celery": {"level": "INFO"}},
 }
 
 # Security
@@ -163,6 +163,7 @@ CELERY_BEAT_SCHEDULE = {
         "qiaolin.posts.tasks.close_expired_posts": timedelta(minutes=10),
         "qiaolin.photos.tasks.purge_unused_photos": timedelta(minutes=10),
         "qiaolin.sign_in.tasks.delete_expired_codes": timedelta(hours=1),
+        "qiaolin.sign_in.tasks.retry_pending_revocations": timedelta(hours=1),
         "qiaolin.accounts.tasks.delete_expired_sessions": timedelta(hours=1),
         "qiaolin.common.tasks.delete_expired_quota_usage": timedelta(hours=1),
     }.items()
@@ -238,6 +239,7 @@ SPECTACULAR_SETTINGS = {
         "UserStatus": "qiaolin.accounts.models.UserStatus",
         "PostStatus": "qiaolin.posts.choices.PostStatus",
         "Category": "qiaolin.posts.choices.Category",
+        "ScamWarning": "qiaolin.scam_detection.warnings.ScamWarning",
         "ReportReason": "qiaolin.posts.choices.ReportReason",
     },
 }

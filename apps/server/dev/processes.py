@@ -47,7 +47,7 @@ def run_module(
         try:
             yield process
         finally:
-            process.kill()
+            process.terminate()
 
 
 @contextmanager
