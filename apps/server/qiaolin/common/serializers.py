@@ -1,4 +1,5 @@
-from functools import cache
+from collections.abc import Callable
+from functools import cache, cached_property
 from typing import Any
 
 from rest_framework import serializers
@@ -20,6 +21,37 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
                 field.method_name = f"get_{name}"
             fields[json_name] = field
         return fields
+
+
+class RowSerializer(CamelCaseSerializer):
+    """Gives DRF's output for an object with plain attributes, at a lower cost per field."""
+
+    # These fields' values are already valid JSON.
+    UNCONVERTED_FIELD_TYPES = (
+        serializers.BooleanField,
+        serializers.CharField,
+        serializers.ChoiceField,
+        serializers.IntegerField,
+    )
+
+    @cached_property
+    def columns(self) -> list[tuple[str, str, Callable[[Any], Any] | None]]:
+        """The JSON name, the source attribute and the conversion of each field."""
+        return [
+            (
+                name,
+                str(field.source),
+                None if type(field) in self.UNCONVERTED_FIELD_TYPES else field.to_representation,
+            )
+            for name, field in self.fields.items()
+        ]
+
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        data = {}
+        for name, source, convert_value in self.columns:
+            value = instance if source == "*" else getattr(instance, source)
+            data[name] = convert_value(value) if convert_value and value is not None else value
+        return data
 
 
 class LowercaseEmailField(serializers.EmailField):

@@ -92,7 +92,7 @@ def search_posts(*, filters: dict[str, Any], viewer: User | None) -> PostQuerySe
     if has_price_range(filters):
         condition &= build_price_filter(filters)
     if filters.get("q"):
-        condition &= build_keyword_filter(filters["q"])
+        condition &= build_keyword_filter(filters["q"], city_id=filters["city_id"])
     return Post.objects.filter(condition).filter_listed_for(viewer).select_cards()
 
 

@@ -1,3 +1,4 @@
+from datetime import UTC
 from typing import Any
 
 from django.conf import settings
@@ -7,7 +8,7 @@ from rest_framework import serializers
 from qiaolin.accounts.serializers import PublicUserSerializer
 from qiaolin.common.casing import to_camel_case
 from qiaolin.common.pagination import PageSerializer
-from qiaolin.common.serializers import CamelCaseSerializer
+from qiaolin.common.serializers import RowSerializer
 from qiaolin.photos.keys import get_thumbnail_url
 from qiaolin.photos.serializers import PhotoSerializer
 from qiaolin.posts import choices
@@ -16,7 +17,7 @@ from qiaolin.posts.rules import CONTACT_FIELDS
 from qiaolin.scam_detection.warnings import ScamWarning, find_scam_warnings
 
 
-class PostCardSerializer(CamelCaseSerializer):
+class PostCardSerializer(RowSerializer):
     """A post as lists show it, without its body or contact details."""
 
     id = serializers.UUIDField()
@@ -29,8 +30,8 @@ class PostCardSerializer(CamelCaseSerializer):
     currency = serializers.CharField()
     thumbnail_url = serializers.SerializerMethodField()
     status = serializers.ChoiceField(choices.PostStatus.choices, source="effective_status")
-    created_at = serializers.DateTimeField()
-    expires_at = serializers.DateTimeField()
+    created_at = serializers.DateTimeField(default_timezone=UTC)
+    expires_at = serializers.DateTimeField(default_timezone=UTC)
     answer_count = serializers.IntegerField()
 
     job_type = serializers.ChoiceField(choices.JobType.choices, allow_null=True)

@@ -12,7 +12,7 @@ from qiaolin.accounts.permissions import IsSignedInOrReadOnly
 from qiaolin.common.idempotency import IDEMPOTENCY_KEY_PARAMETER, get_idempotency_key
 from qiaolin.common.pagination import PageQuerySerializer, fetch_page
 from qiaolin.common.rate_limits import RateLimit, enforce_rate_limit
-from qiaolin.common.serializers import CamelCaseSerializer, validate_input
+from qiaolin.common.serializers import CamelCaseSerializer, serialize_output, validate_input
 from qiaolin.posts import services
 from qiaolin.posts.access import get_own_post, get_readable_post
 from qiaolin.posts.choices import PostStatus
@@ -59,7 +59,7 @@ class PostListView(APIView):
     def get(self, request: Request) -> Response:
         query = validate_input(PostListQuerySerializer, request.query_params)
         posts = search_posts(filters=query, viewer=get_viewer(request))
-        return Response(PostCardPageSerializer(fetch_page(posts, query["page"])).data)
+        return Response(serialize_output(PostCardPageSerializer, fetch_page(posts, query["page"])))
 
     @extend_schema(
         operation_id="createPost",
