@@ -8,6 +8,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    setupFiles: ['<rootDir>/test/support/hermesIntl.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',

@@ -23,6 +23,118 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateAccount
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAccountUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteAccount
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /account/blocks:
+    get:
+      operationId: listBlockedUsers
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 1
+          default: 1
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockedUserPage'
+          description: ''
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /account/blocks/{user_id}:
+    put:
+      operationId: blockUser
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: unblockUser
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /account/posts:
     get:
       operationId: listOwnPosts
@@ -54,6 +166,243 @@ paths:
               schema:
                 $ref: '#/components/schemas/PostLifecyclePage'
           description: ''
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /account/unread-answers:
+    get:
+      operationId: listUnreadAnswerCounts
+      description: Return a count for each of the caller's posts that has unread answers.
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/UnreadAnswerCount'
+          description: ''
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /answers/{answer_id}:
+    delete:
+      operationId: deleteAnswer
+      parameters:
+      - in: path
+        name: answer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - answers
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /answers/{answer_id}/report:
+    post:
+      operationId: reportAnswer
+      parameters:
+      - in: path
+        name: answer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - answers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /assistant:
+    post:
+      operationId: sendAssistantMessage
+      description: Turn a message into an intent. The call itself never writes a post.
+      tags:
+      - assistant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssistantMessageRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantResponse'
+          description: ''
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /assistant/report:
+    post:
+      operationId: reportAssistantReply
+      tags:
+      - assistant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssistantReplyReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/apple:
+    post:
+      operationId: signInWithApple
+      description: Exchange Apple's identity token for a session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleCredentialRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/code:
+    post:
+      operationId: sendSignInCode
+      description: Mail a one-time code. The response is the same for known and unknown
+        addresses.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRecipientRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/code/verify:
+    post:
+      operationId: signInWithCode
+      description: Exchange a mailed code for a session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeCredentialRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/google:
+    post:
+      operationId: signInWithGoogle
+      description: Exchange Google's ID token for a session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdTokenCredentialRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/session:
+    delete:
+      operationId: deleteSession
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: A refusal or failure, with its reason code.
           content:
@@ -373,6 +722,102 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /posts/{post_id}/answers:
+    get:
+      operationId: listAnswers
+      description: Return the answers of a help post, oldest first.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 1
+          default: 1
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnswerPage'
+          description: ''
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createAnswer
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+        description: A repeated key returns the resource that its first request created.
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnswerCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Answer'
+          description: ''
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{post_id}/answers/read:
+    post:
+      operationId: markThreadRead
+      parameters:
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /posts/{post_id}/close:
     post:
       operationId: closePost
@@ -427,11 +872,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /posts/{post_id}/report:
+    post:
+      operationId: reportPost
+      parameters:
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /posts/cards:
     get:
       operationId: listPostCards
-      description: Return the current cards of posts that a phone has stored. A post
-        that is gone is absent.
+      description: Return the current cards of `ids`. A post that the caller cannot
+        open is absent.
       parameters:
       - in: query
         name: ids
@@ -455,6 +929,76 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/PostCard'
+          description: ''
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /translate/languages:
+    get:
+      operationId: listTranslationLanguages
+      tags:
+      - translate
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LanguageList'
+          description: ''
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /translate/speech:
+    post:
+      operationId: translateSpeech
+      tags:
+      - translate
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/SpeechInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SpeechTranslation'
+          description: ''
+        default:
+          description: A refusal or failure, with its reason code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /translate/text:
+    post:
+      operationId: translateText
+      tags:
+      - translate
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TextInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TextTranslation'
           description: ''
         default:
           description: A refusal or failure, with its reason code.
@@ -519,6 +1063,475 @@ components:
       - id
       - status
       - uiLanguage
+    Answer:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        id:
+          type: string
+          format: uuid
+        postId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/PublicUser'
+        body:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - author
+      - authorId
+      - body
+      - createdAt
+      - id
+      - postId
+    AnswerCreateRequest:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - body
+    AnswerPage:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Answer'
+      required:
+      - nextPage
+      - results
+    AppleCredentialRequest:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        idToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+        nonce:
+          type: string
+          minLength: 1
+          description: The value whose hexadecimal SHA-256 the app gave to Apple.
+          maxLength: 256
+        authorizationCode:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 1024
+      required:
+      - idToken
+      - nonce
+    AssistantDraft:
+      type: object
+      description: A body for `POST /posts`, which accepts it once no field is missing.
+      properties:
+        listingType:
+          $ref: '#/components/schemas/ListingType'
+        title:
+          type: string
+          maxLength: 60
+          minLength: 4
+        body:
+          type: string
+          maxLength: 2000
+        cityId:
+          type: string
+        district:
+          type: string
+          nullable: true
+        photos:
+          type: array
+          items:
+            type: string
+            maxLength: 64
+          maxItems: 9
+        contactPhone:
+          type: string
+          nullable: true
+          pattern: ^\+[1-9][0-9]{7,14}$
+        contactWhatsapp:
+          type: string
+          nullable: true
+          pattern: ^\+[1-9][0-9]{7,14}$
+        contactWechat:
+          type: string
+          nullable: true
+          pattern: ^[A-Za-z0-9_+][A-Za-z0-9_-]{4,31}$
+        contactEmail:
+          type: string
+          format: email
+          nullable: true
+          maxLength: 254
+        jobType:
+          allOf:
+          - $ref: '#/components/schemas/JobType'
+          nullable: true
+        employment:
+          allOf:
+          - $ref: '#/components/schemas/Employment'
+          nullable: true
+        payAmount:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+          nullable: true
+        payUnit:
+          allOf:
+          - $ref: '#/components/schemas/PayUnit'
+          nullable: true
+        includesLodging:
+          type: boolean
+          nullable: true
+        rentalType:
+          allOf:
+          - $ref: '#/components/schemas/RentalType'
+          nullable: true
+        rent:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+          nullable: true
+        rentUnit:
+          allOf:
+          - $ref: '#/components/schemas/RentUnit'
+          nullable: true
+        bedrooms:
+          type: integer
+          maximum: 20
+          minimum: 0
+          nullable: true
+        availableFrom:
+          type: string
+          format: date
+          nullable: true
+        itemCategory:
+          allOf:
+          - $ref: '#/components/schemas/ItemCategory'
+          nullable: true
+        price:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+          nullable: true
+        condition:
+          allOf:
+          - $ref: '#/components/schemas/Condition'
+          nullable: true
+        category:
+          $ref: '#/components/schemas/Category'
+      required:
+      - category
+      - cityId
+      - title
+    AssistantDraftRequest:
+      type: object
+      description: A body for `POST /posts`, which accepts it once no field is missing.
+      properties:
+        listingType:
+          $ref: '#/components/schemas/ListingType'
+        title:
+          type: string
+          minLength: 4
+          maxLength: 60
+        body:
+          type: string
+          maxLength: 2000
+        cityId:
+          type: string
+          minLength: 1
+        district:
+          type: string
+          nullable: true
+          minLength: 1
+        photos:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 64
+          maxItems: 9
+        contactPhone:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^\+[1-9][0-9]{7,14}$
+        contactWhatsapp:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^\+[1-9][0-9]{7,14}$
+        contactWechat:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_+][A-Za-z0-9_-]{4,31}$
+        contactEmail:
+          type: string
+          format: email
+          nullable: true
+          minLength: 1
+          maxLength: 254
+        jobType:
+          allOf:
+          - $ref: '#/components/schemas/JobType'
+          nullable: true
+        employment:
+          allOf:
+          - $ref: '#/components/schemas/Employment'
+          nullable: true
+        payAmount:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+          nullable: true
+        payUnit:
+          allOf:
+          - $ref: '#/components/schemas/PayUnit'
+          nullable: true
+        includesLodging:
+          type: boolean
+          nullable: true
+        rentalType:
+          allOf:
+          - $ref: '#/components/schemas/RentalType'
+          nullable: true
+        rent:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+          nullable: true
+        rentUnit:
+          allOf:
+          - $ref: '#/components/schemas/RentUnit'
+          nullable: true
+        bedrooms:
+          type: integer
+          maximum: 20
+          minimum: 0
+          nullable: true
+        availableFrom:
+          type: string
+          format: date
+          nullable: true
+        itemCategory:
+          allOf:
+          - $ref: '#/components/schemas/ItemCategory'
+          nullable: true
+        price:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+          nullable: true
+        condition:
+          allOf:
+          - $ref: '#/components/schemas/Condition'
+          nullable: true
+        category:
+          $ref: '#/components/schemas/Category'
+      required:
+      - category
+      - cityId
+      - title
+    AssistantFilters:
+      type: object
+      description: The query of `GET /posts` that lists every result of a search.
+      properties:
+        cityId:
+          type: string
+        category:
+          $ref: '#/components/schemas/Category'
+        q:
+          type: string
+          maxLength: 100
+        district:
+          type: string
+        listingType:
+          $ref: '#/components/schemas/ListingType'
+        jobType:
+          $ref: '#/components/schemas/JobType'
+        employment:
+          $ref: '#/components/schemas/Employment'
+        includesLodging:
+          type: boolean
+          description: If true, keeps only the jobs that include lodging.
+        rentalType:
+          $ref: '#/components/schemas/RentalType'
+        itemCategory:
+          $ref: '#/components/schemas/ItemCategory'
+        minPrice:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+        maxPrice:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+        priceUnit:
+          $ref: '#/components/schemas/PriceUnit'
+        createdAfter:
+          type: string
+          format: date-time
+      required:
+      - cityId
+    AssistantFiltersRequest:
+      type: object
+      description: The query of `GET /posts` that lists every result of a search.
+      properties:
+        cityId:
+          type: string
+          minLength: 1
+        category:
+          $ref: '#/components/schemas/Category'
+        q:
+          type: string
+          maxLength: 100
+        district:
+          type: string
+          minLength: 1
+        listingType:
+          $ref: '#/components/schemas/ListingType'
+        jobType:
+          $ref: '#/components/schemas/JobType'
+        employment:
+          $ref: '#/components/schemas/Employment'
+        includesLodging:
+          type: boolean
+          description: If true, keeps only the jobs that include lodging.
+        rentalType:
+          $ref: '#/components/schemas/RentalType'
+        itemCategory:
+          $ref: '#/components/schemas/ItemCategory'
+        minPrice:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+        maxPrice:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+        priceUnit:
+          $ref: '#/components/schemas/PriceUnit'
+        createdAfter:
+          type: string
+          format: date-time
+      required:
+      - cityId
+    AssistantMessageRequest:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        message:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        history:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryEntryRequest'
+          maxItems: 200
+        cityId:
+          type: string
+          minLength: 1
+        language:
+          $ref: '#/components/schemas/UiLanguage'
+      required:
+      - cityId
+      - language
+      - message
+    AssistantReplyReportRequest:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        message:
+          type: string
+          maxLength: 4000
+        reply:
+          type: string
+          minLength: 1
+          maxLength: 4000
+      required:
+      - message
+      - reason
+      - reply
+    AssistantResponse:
+      oneOf:
+      - $ref: '#/components/schemas/SearchResponse'
+      - $ref: '#/components/schemas/DraftPostResponse'
+      - $ref: '#/components/schemas/ListMineResponse'
+      - $ref: '#/components/schemas/ClosePostResponse'
+      - $ref: '#/components/schemas/ReplyResponse'
+      discriminator:
+        propertyName: intent
+        mapping:
+          search: '#/components/schemas/SearchResponse'
+          draftPost: '#/components/schemas/DraftPostResponse'
+          listMine: '#/components/schemas/ListMineResponse'
+          closePost: '#/components/schemas/ClosePostResponse'
+          reply: '#/components/schemas/ReplyResponse'
+    BlockedUser:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        blockedAt:
+          type: string
+          format: date-time
+      required:
+      - blockedAt
+      - displayName
+      - id
+    BlockedUserPage:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BlockedUser'
+      required:
+      - nextPage
+      - results
     Category:
       enum:
       - job
@@ -571,6 +1584,58 @@ components:
       - nameEs
       - nameZh
       - timeZone
+    ClosePostResponse:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        intent:
+          $ref: '#/components/schemas/ClosePostResponseIntent'
+        text:
+          type: string
+        post:
+          $ref: '#/components/schemas/PostCard'
+      required:
+      - intent
+      - post
+      - text
+    ClosePostResponseIntent:
+      enum:
+      - closePost
+      type: string
+    CodeCredentialRequest:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
+    CodeRecipientRequest:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        language:
+          allOf:
+          - $ref: '#/components/schemas/UiLanguage'
+          default: zh
+      required:
+      - email
     Condition:
       enum:
       - new
@@ -594,6 +1659,30 @@ components:
       - aliases
       - name
       - nameZh
+    DraftPostResponse:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        intent:
+          $ref: '#/components/schemas/DraftPostResponseIntent'
+        text:
+          type: string
+        draft:
+          $ref: '#/components/schemas/AssistantDraft'
+        missingFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/MissingFields'
+      required:
+      - draft
+      - intent
+      - missingFields
+      - text
+    DraftPostResponseIntent:
+      enum:
+      - draftPost
+      type: string
     Employment:
       enum:
       - fulltime
@@ -645,6 +1734,47 @@ components:
       - email_unavailable
       - service_unavailable
       type: string
+    HistoryEntryIntent:
+      enum:
+      - search
+      - draftPost
+      - listMine
+      - closePost
+      - reply
+      type: string
+    HistoryEntryRequest:
+      type: object
+      description: An earlier message. An assistant entry repeats what its response
+        held, except for cards.
+      properties:
+        role:
+          $ref: '#/components/schemas/Role'
+        text:
+          type: string
+          maxLength: 2000
+        intent:
+          $ref: '#/components/schemas/HistoryEntryIntent'
+        filters:
+          $ref: '#/components/schemas/AssistantFiltersRequest'
+        draft:
+          $ref: '#/components/schemas/AssistantDraftRequest'
+        postId:
+          type: string
+          format: uuid
+      required:
+      - role
+      - text
+    IdTokenCredentialRequest:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        idToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+      required:
+      - idToken
     ItemCategory:
       enum:
       - furniture
@@ -666,11 +1796,88 @@ components:
       - driver
       - other
       type: string
+    LanguageList:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        languages:
+          type: array
+          items:
+            $ref: '#/components/schemas/TranslationLanguage'
+      required:
+      - languages
+    ListMineResponse:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        intent:
+          $ref: '#/components/schemas/ListMineResponseIntent'
+        text:
+          type: string
+        posts:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostCard'
+      required:
+      - intent
+      - posts
+      - text
+    ListMineResponseIntent:
+      enum:
+      - listMine
+      type: string
     ListingType:
       enum:
       - offer
       - request
       type: string
+    MissingFields:
+      enum:
+      - jobType
+      - payUnit
+      - rentalType
+      - rent
+      - itemCategory
+      - price
+      - contact
+      type: string
+    PatchedAccountUpdateRequest:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        displayName:
+          type: string
+          minLength: 2
+          maxLength: 30
+        uiLanguage:
+          $ref: '#/components/schemas/UiLanguage'
+        cityId:
+          type: string
+          minLength: 1
+        defaultPhone:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^\+[1-9][0-9]{7,14}$
+        defaultWhatsapp:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^\+[1-9][0-9]{7,14}$
+        defaultWechat:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_+][A-Za-z0-9_-]{4,31}$
+        defaultEmail:
+          type: string
+          format: email
+          nullable: true
+          minLength: 1
+          maxLength: 254
     PatchedPostUpdateRequest:
       type: object
       description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
@@ -940,7 +2147,7 @@ components:
         scamWarnings:
           type: array
           items:
-            $ref: '#/components/schemas/ScamWarnings'
+            $ref: '#/components/schemas/ScamWarning'
           readOnly: true
       required:
       - answerCount
@@ -1374,6 +2581,14 @@ components:
       - closed
       - removed
       type: string
+    PriceUnit:
+      enum:
+      - hour
+      - day
+      - night
+      - week
+      - month
+      type: string
     PublicUser:
       type: object
       description: What other people may know about a user.
@@ -1402,6 +2617,22 @@ components:
       - shared
       - shortterm
       type: string
+    ReplyResponse:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        intent:
+          $ref: '#/components/schemas/ReplyResponseIntent'
+        text:
+          type: string
+      required:
+      - intent
+      - text
+    ReplyResponseIntent:
+      enum:
+      - reply
+      type: string
     ReportReason:
       enum:
       - scam
@@ -1409,21 +2640,206 @@ components:
       - offensive
       - other
       type: string
+    ReportRequest:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+      required:
+      - reason
     ReviewOutcome:
       enum:
       - restored
       - removal_confirmed
       type: string
-    ScamWarnings:
+    Role:
       enum:
-      - job_fee
+      - user
+      - assistant
       type: string
+    ScamWarning:
+      enum:
+      - pay_before_viewing
+      - job_fee
+      - currency_exchange
+      - paid_tasks
+      - gift_cards
+      - money_mule
+      type: string
+    SearchResponse:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        intent:
+          $ref: '#/components/schemas/SearchResponseIntent'
+        text:
+          type: string
+        filters:
+          $ref: '#/components/schemas/AssistantFilters'
+        posts:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostCard'
+      required:
+      - filters
+      - intent
+      - posts
+      - text
+    SearchResponseIntent:
+      enum:
+      - search
+      type: string
+    SignInResult:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+        isNewUser:
+          type: boolean
+      required:
+      - isNewUser
+      - token
+      - user
+    SpeechInputRequest:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        audio:
+          type: string
+          format: binary
+        from:
+          $ref: '#/components/schemas/TranslationLanguage'
+        to:
+          $ref: '#/components/schemas/TranslationLanguage'
+      required:
+      - audio
+      - from
+      - to
+    SpeechTranslation:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        transcript:
+          type: string
+        translation:
+          type: string
+      required:
+      - transcript
+      - translation
+    TextInputRequest:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2500
+        from:
+          $ref: '#/components/schemas/TranslationLanguage'
+        to:
+          $ref: '#/components/schemas/TranslationLanguage'
+      required:
+      - from
+      - text
+      - to
+    TextTranslation:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        text:
+          type: string
+      required:
+      - text
+    TranslationLanguage:
+      type: string
+      enum:
+      - zh
+      - zh-Hant
+      - en
+      - es
+      - fr
+      - it
+      - pt
+      - de
+      - ja
+      - ko
     UiLanguage:
       enum:
       - zh
       - en
       - es
       type: string
+    UnreadAnswerCount:
+      type: object
+      description: Exposes snake_case fields as camelCase JSON. `validated_data` keeps
+        snake_case keys.
+      properties:
+        postId:
+          type: string
+          format: uuid
+        count:
+          type: integer
+      required:
+      - count
+      - postId
+    User:
+      type: object
+      description: A user's own record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        email:
+          type: string
+          format: email
+          nullable: true
+        uiLanguage:
+          $ref: '#/components/schemas/UiLanguage'
+        cityId:
+          type: string
+          nullable: true
+        defaultPhone:
+          type: string
+          nullable: true
+        defaultWhatsapp:
+          type: string
+          nullable: true
+        defaultWechat:
+          type: string
+          nullable: true
+        defaultEmail:
+          type: string
+          nullable: true
+        status:
+          $ref: '#/components/schemas/UserStatus'
+      required:
+      - cityId
+      - createdAt
+      - defaultEmail
+      - defaultPhone
+      - defaultWechat
+      - defaultWhatsapp
+      - displayName
+      - email
+      - id
+      - status
+      - uiLanguage
     UserStatus:
       enum:
       - active

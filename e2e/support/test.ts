@@ -38,10 +38,15 @@ export async function openApp(
   await page.goto(url);
 }
 
-export const test = base.extend<{ server: Server; consoleCheck: void }>({
+export const test = base.extend<{
+  server: Server;
+  expectsConsoleErrors: boolean;
+  consoleCheck: void;
+}>({
+  expectsConsoleErrors: [false, { option: true }],
   server: ({ request }, provide) => provide(new Server(request)),
   consoleCheck: [
-    async ({ page }, provide) => {
+    async ({ page, expectsConsoleErrors }, provide) => {
       const problems: string[] = [];
       page.on('pageerror', (error) => problems.push(error.message));
       page.on('console', (message) => {
@@ -49,7 +54,7 @@ export const test = base.extend<{ server: Server; consoleCheck: void }>({
         if (isProblem && !BROWSER_NETWORK_LOG.test(message.text())) problems.push(message.text());
       });
       await provide();
-      expect(problems, 'console errors and warnings').toEqual([]);
+      if (!expectsConsoleErrors) expect(problems, 'console errors and warnings').toEqual([]);
     },
     { auto: true },
   ],

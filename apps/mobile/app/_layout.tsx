@@ -1,1 +1,2 @@
+export { RootErrorScreen as ErrorBoundary } from '@/providers/RootErrorScreen';
 export { RootLayout as default } from '@/providers/RootLayout';

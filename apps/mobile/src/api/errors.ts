@@ -43,3 +43,8 @@ export function toApiError(error: unknown): ApiError {
 export function hasErrorCode(error: unknown, ...codes: FailureCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** A `catch` handler for deletions: after a timeout, the retry finds the resource already gone. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) throw error;
+}

@@ -17,15 +17,21 @@ export function flattenPages<Item extends { id: string }>(data: InfiniteData<Pag
   return [...new Map(items.map((item) => [item.id, item])).values()];
 }
 
-/** Drops an item from cached pages, so that it disappears before the list is refetched. */
-export function removePageItem<Item extends { id: string }>(
-  data: InfiniteData<Page<Item>> | undefined,
-  id: string
-): InfiniteData<Page<Item>> | undefined {
+type CachedPages<Item> = InfiniteData<Page<Item>> | undefined;
+
+/** Drops items from cached pages, so that they disappear before the list is refetched. */
+export function filterPageItems<Item>(
+  data: CachedPages<Item>,
+  shouldKeep: (item: Item) => boolean
+): CachedPages<Item> {
   if (!data) return undefined;
-  const pages = data.pages.map((page) => ({
-    ...page,
-    results: page.results.filter((item) => item.id !== id),
-  }));
+  const pages = data.pages.map((page) => ({ ...page, results: page.results.filter(shouldKeep) }));
   return { ...data, pages };
+}
+
+export function removePageItem<Item extends { id: string }>(
+  data: CachedPages<Item>,
+  id: string
+): CachedPages<Item> {
+  return filterPageItems(data, (item) => item.id !== id);
 }

@@ -11,10 +11,13 @@ export const queryKeys = {
   postLists: ['postLists'],
   postList: (filters: ListPostsParams) => ['postLists', 'city', filters] as const,
   ownPostList: (status: 'active' | 'closed') => ['postLists', 'own', status] as const,
+  allPosts: ['post'],
   post: (postId: string) => ['post', postId] as const,
+  allNewPostCounts: ['newPostCount'],
   newPostCount: (filters: ListPostsParams) => ['newPostCount', filters] as const,
   allPostCards: ['postCards'],
   postCards: (postIds: string[]) => ['postCards', postIds] as const,
+  allAnswers: ['answers'],
   answers: (postId: string) => ['answers', postId] as const,
 
   translationLanguages: ['translationLanguages'],

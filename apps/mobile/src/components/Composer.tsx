@@ -19,6 +19,8 @@ export interface ComposerProps extends TextInputProps {
   isSendDisabled?: boolean;
   /** Shown in place of the send button while the field is empty. */
   emptyAccessory?: ReactNode;
+  /** Shown beside the send button while the field has text. */
+  accessory?: ReactNode;
 }
 
 /** The message box of a chat or a thread. */
@@ -27,6 +29,7 @@ export function Composer({
   isSending,
   isSendDisabled,
   emptyAccessory,
+  accessory,
   ...inputProps
 }: ComposerProps): ReactElement {
   const { t } = useTranslation();
@@ -39,6 +42,7 @@ export function Composer({
         style={styles.input}
         {...inputProps}
       />
+      {!isEmpty && accessory}
       {isEmpty && emptyAccessory ? (
         emptyAccessory
       ) : (

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   emptyState: ReactElement;
   /** Shows only the first items, and loads no further page. */
   maxItemCount?: number;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A list that pulls to refresh, loads the next page ahead and marks its end. */

@@ -1,6 +1,6 @@
 import { readReleaseConfig } from '@/config/releaseConfig';
 
-import { crashReporter } from './crashReporter';
+import { createCrashReporter } from './crashReporter';
 import { deviceServices } from './deviceServices';
 import { createIdentityProviders } from './identityProviders';
 import type { AppServices } from './registry';
@@ -10,6 +10,6 @@ const config = readReleaseConfig();
 export const nativeServices: AppServices = {
   ...deviceServices,
   config,
-  crashReporter,
+  crashReporter: createCrashReporter(),
   identityProviders: createIdentityProviders(config),
 };

@@ -7,6 +7,7 @@ import { queryClient } from '@/api/queryClient';
 import { hideToast } from '@/components/toast';
 import { setServices } from '@/services/registry';
 
+import { resetMicrophone } from './audioMock';
 import { mockApi } from './mockApi';
 import { createFakeServices } from './services';
 
@@ -24,6 +25,11 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-audio', () => require('./audioMock'));
 // FlashList renders no item until it has measured a native layout.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
@@ -36,6 +42,7 @@ beforeEach(async () => {
   queryClient.clear();
   onlineManager.setOnline(true);
   hideToast();
+  resetMicrophone();
   await AsyncStorage.clear();
 });
 

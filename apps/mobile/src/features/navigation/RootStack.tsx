@@ -11,10 +11,11 @@ export function RootStack(): ReactElement {
   const hasCity = useOptionalCity() !== undefined;
   return (
     <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
       <Stack.Protected guard={hasCity}>
-        <Stack.Screen name="(tabs)" />
         <Stack.Screen name="browse" />
         <Stack.Screen name="assistant" />
+        <Stack.Screen name="settings/contacts" />
         <Stack.Screen name="editor" options={SLIDE_UP} />
       </Stack.Protected>
       <Stack.Protected guard={!hasCity}>
