@@ -1,4 +1,1 @@
-// PENDING
-export default function Pending(): null {
-  return null;
-}
+export { ProfileScreen as default } from '@/features/profile/ProfileScreen';

@@ -1,2 +1,1 @@
-// PENDING
-export { Slot as default } from 'expo-router';
+export { SignInLayout as default } from '@/features/auth/SignInLayout';

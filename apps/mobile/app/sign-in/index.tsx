@@ -1,4 +1,1 @@
-// PENDING
-export default function Pending(): null {
-  return null;
-}
+export { SignInScreen as default } from '@/features/auth/SignInScreen';

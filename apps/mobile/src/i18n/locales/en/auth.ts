@@ -1,1 +1,41 @@
-export const auth = {};
+export const auth = {
+  headline: {
+    account: 'Sign in to Qiaolin',
+    post: 'Sign in to post',
+    answer: 'Sign in to answer',
+    assistant: 'Sign in to ask the assistant',
+    report: 'Sign in to report',
+    expired: 'Sign in again',
+  },
+  noPassword: 'No password. We e-mail you a code.',
+  sessionExpired: 'You were signed out. Anything you typed is still here.',
+  or: 'or',
+  continueWithGoogle: 'Continue with Google',
+  signedIn: 'Signed in',
+  email: {
+    label: 'E-mail',
+    placeholder: 'name@example.com',
+    sendCode: 'Send code',
+    enterCode: 'Enter the code we sent',
+    invalid: 'Enter an address like name@example.com.',
+    undeliverable: 'We can’t send e-mail to this address. Check the spelling.',
+    rateLimited_one: 'Wait a minute before you ask for another code.',
+    rateLimited_other: 'Too many codes for now. Try again in {{count}} minutes.',
+  },
+  code: {
+    title: 'Enter the code',
+    description: 'We sent it to {{email}}. It works for 10 minutes.',
+    label: '6-digit code',
+    hint: 'Not there? Check your spam folder.',
+    hintWithCountdown: 'Not there? Check spam, or resend in {{seconds}}\u00A0s.',
+    resend: 'Send a new code',
+    resent: 'New code sent',
+  },
+  name: {
+    title: 'What should we call you?',
+    description: 'Neighbours see this name on your posts and answers. You can change it later.',
+    label: 'Display name',
+    placeholder: 'A nickname is fine',
+    invalid: 'Use {{min}} to {{max}} characters.',
+  },
+};

@@ -1,0 +1,1 @@
+export { DefaultContactsScreen as default } from '@/features/profile/DefaultContactsScreen';

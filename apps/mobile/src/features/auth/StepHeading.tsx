@@ -1,0 +1,30 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile } from '@/components/IconTile';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme';
+
+interface StepHeadingProps {
+  icon: LucideIcon;
+  title: string;
+  description: string;
+}
+
+export function StepHeading({ icon, title, description }: StepHeadingProps): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <IconTile icon={icon} size={64} />
+      <Text role="heading" variant="display" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="textSecondary">{description}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.sm, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  title: { marginTop: spacing.sm },
+});
