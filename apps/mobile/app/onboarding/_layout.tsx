@@ -1,2 +1,1 @@
-// PENDING
-export { Slot as default } from 'expo-router';
+export { OnboardingStack as default } from '@/features/onboarding/OnboardingStack';

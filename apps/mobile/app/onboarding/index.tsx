@@ -1,4 +1,1 @@
-// PENDING
-export default function Pending(): null {
-  return null;
-}
+export { LanguageScreen as default } from '@/features/onboarding/LanguageScreen';

@@ -1,4 +1,19 @@
 export const cities = {
+  title: 'Choose your city',
+  searchPlaceholder: 'City name, in any language',
+  useLocation: 'Use my location',
+  locating: 'Finding your city…',
+  currentCity: '{{city}}, current city',
+  locationFailure: {
+    denied: 'Location is off, so pick a city below.',
+    unavailable: 'We couldn’t find where you are. Pick a city below.',
+    tooFar: 'We don’t list a city near you yet. Pick the closest one.',
+  },
+  noMatch: {
+    title: 'No city matches “{{query}}”',
+    description: 'Try the nearest big city. Each one includes the towns around it.',
+    action: 'Show all cities',
+  },
   countries: {
     AE: 'United Arab Emirates',
     AO: 'Angola',

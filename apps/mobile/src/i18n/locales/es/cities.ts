@@ -1,6 +1,21 @@
 import type * as en from '../en';
 
 export const cities: typeof en.cities = {
+  title: 'Elige tu ciudad',
+  searchPlaceholder: 'Ciudad, en cualquier idioma',
+  useLocation: 'Usar mi ubicación',
+  locating: 'Buscando tu ciudad…',
+  currentCity: '{{city}}, ciudad actual',
+  locationFailure: {
+    denied: 'La ubicación está desactivada. Elige una ciudad.',
+    unavailable: 'No hemos podido ubicarte. Elige una ciudad.',
+    tooFar: 'Aún no estamos en tu zona. Elige la ciudad más cercana.',
+  },
+  noMatch: {
+    title: 'Ninguna ciudad coincide con «{{query}}»',
+    description: 'Prueba con la gran ciudad más cercana. Cada una incluye sus alrededores.',
+    action: 'Ver todas las ciudades',
+  },
   countries: {
     AE: 'Emiratos Árabes Unidos',
     AO: 'Angola',

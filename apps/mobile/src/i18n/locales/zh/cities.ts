@@ -2,6 +2,21 @@ import type { ChineseMessages } from '../../types';
 import type * as en from '../en';
 
 export const cities: ChineseMessages<typeof en.cities> = {
+  title: '选择城市',
+  searchPlaceholder: '输入城市名，中文外文都可以',
+  useLocation: '使用当前位置',
+  locating: '正在定位…',
+  currentCity: '{{city}}，当前城市',
+  locationFailure: {
+    denied: '定位未开启，请在下面选择城市。',
+    unavailable: '暂时定位不到，请在下面选择城市。',
+    tooFar: '你附近的城市还没开通，先选一个最近的吧。',
+  },
+  noMatch: {
+    title: '没有找到“{{query}}”',
+    description: '试试离你最近的大城市，周边城镇都算在里面。',
+    action: '查看全部城市',
+  },
   countries: {
     AE: '阿联酋',
     AO: '安哥拉',

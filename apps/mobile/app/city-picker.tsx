@@ -1,0 +1,1 @@
+export { CityPickerScreen as default } from '@/features/cities/CityPickerScreen';

@@ -1,0 +1,1 @@
+export { CityProposalScreen as default } from '@/features/onboarding/CityProposalScreen';
