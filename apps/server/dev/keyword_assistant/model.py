@@ -8,7 +8,7 @@ from dev.keyword_assistant.searches import build_search
 from dev.keyword_assistant.vocabulary import VOCABULARY
 from qiaolin.assistant.choices import Intent, Role
 from qiaolin.assistant.interface import ModelInput, ModelOutput
-from qiaolin.search.documents import build_search_document
+from qiaolin.search.normalizer import split_units
 
 
 class KeywordAssistantModel:
@@ -61,15 +61,15 @@ def is_selecting_post_to_close(message: ParsedMessage, model_input: ModelInput) 
 
 
 def find_own_post(message: ParsedMessage, model_input: ModelInput) -> UUID | None:
-    """Return the post whose title shares the most tokens with `message`, or None for a tie."""
+    """Return the post whose title shares the most words with `message`, or None for a tie."""
     ignored_spans = [
         (match.start, match.end)
         for match in message.matches
         if match.term.cue in ("close", "list_mine", "filler")
     ]
-    tokens = set(build_search_document(mask_spans(message.text, ignored_spans)).tokens)
+    words = set(split_units(mask_spans(message.text, ignored_spans)))
     scores_by_id = {
-        post_id: len(tokens.intersection(build_search_document(title).tokens))
+        post_id: len(words.intersection(split_units(title)))
         for post_id, title in model_input.own_titles_by_id.items()
     }
     best_score = max(scores_by_id.values(), default=0)

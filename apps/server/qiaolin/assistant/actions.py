@@ -9,8 +9,10 @@ from rest_framework import serializers
 from qiaolin.assistant.choices import Intent
 from qiaolin.assistant.drafts import validate_draft
 from qiaolin.assistant.interface import AssistantModel, ModelInput, ModelOutput
+from qiaolin.assistant.output_schema import build_output_properties
 from qiaolin.assistant.searches import validate_search
 from qiaolin.assistant.serializers import MAX_MESSAGE_LENGTH
+from qiaolin.cities.catalog import CityRecord
 from qiaolin.common.casing import to_camel_case
 from qiaolin.common.serializers import CamelCaseSerializer, validate_input
 from qiaolin.inference.errors import InferenceError
@@ -68,14 +70,15 @@ def infer_action(*, model: AssistantModel, model_input: ModelInput) -> Action:
     """Raises InferenceError if `model` fails or its output is invalid."""
     output = model.interpret_message(model_input)
     try:
-        return validate_action(remove_inapplicable_properties(output), model_input)
+        return validate_action(select_properties(output, model_input.city), model_input)
     except serializers.ValidationError as error:
         raise InferenceError(f"The output is invalid: {error.get_codes()}") from error
 
 
-def remove_inapplicable_properties(output: ModelOutput) -> ModelOutput:
-    """Drop the empty values, and the fields of other categories, that a flat schema permits."""
-    output = {name: value for name, value in output.items() if value not in (None, "")}
+def select_properties(output: ModelOutput, city: CityRecord) -> ModelOutput:
+    """Keep the properties of the schema that have a value and that suit the category."""
+    names = build_output_properties(city)
+    output = {name: output[name] for name in names if output.get(name) not in (None, "")}
     for name, subtype_category in CATEGORY_BY_SUBTYPE_FILTER.items():
         if to_camel_case(name) in output:
             output.setdefault("category", subtype_category)

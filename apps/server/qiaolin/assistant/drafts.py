@@ -26,7 +26,7 @@ def validate_draft(output: ModelOutput, model_input: ModelInput) -> Post:
         raise InferenceError("The draft has no category.")
     body = remove_untyped_contacts(output, model_input.user_text)
     body.update(title=select_title(body, model_input.language), cityId=model_input.city.id)
-    draft = Post(**validate_input(PostCreateSerializer, body | {"photos": []}))
+    draft = Post(**validate_input(PostCreateSerializer, body))
 
     stated_amounts = find_stated_amounts(model_input)
     for name in AMOUNT_FIELDS:

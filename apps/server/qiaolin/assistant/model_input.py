@@ -10,12 +10,17 @@ from qiaolin.cities.catalog import CityRecord, get_city
 from qiaolin.common.casing import to_camel_case
 
 MAX_TURN_COUNT = 8
+# One long message must not overflow the model's context in every later request.
+MAX_TURN_LENGTH = 500
 
 
 def build_model_input(*, request: dict[str, Any], own_titles_by_id: dict[UUID, str]) -> ModelInput:
     """`request` is the validated data of AssistantMessageSerializer."""
     city = get_city(request["city_id"])
-    entries = request["history"][-MAX_TURN_COUNT:]
+    entries = [
+        entry | {"text": entry["text"][:MAX_TURN_LENGTH]}
+        for entry in request["history"][-MAX_TURN_COUNT:]
+    ]
     user_text = "\n".join(entry["text"] for entry in entries if entry["role"] == Role.USER)
     return ModelInput(
         message=request["message"],

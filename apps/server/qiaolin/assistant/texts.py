@@ -37,12 +37,12 @@ NO_OWN_POSTS = {
     "es": "No tienes anuncios activos. Dime qué quieres publicar.",
 }
 CONFIRM_CLOSE = {
-    "zh": "要关闭这条信息吗？关闭后别人就搜不到了，以后可以续期。",
+    "zh": "要结束这条信息吗？结束后别人就搜不到了，以后可以续期。",
     "en": "Close this post? It leaves the lists, and you can renew it later.",
     "es": "¿Cerramos este anuncio? Dejará de aparecer y podrás renovarlo más tarde.",
 }
 SELECT_POST_TO_CLOSE = {
-    "zh": "要关闭哪一条？告诉我标题就行。",
+    "zh": "要结束哪一条？告诉我标题就行。",
     "en": "Which post should I close? Tell me its title.",
     "es": "¿Qué anuncio quieres cerrar? Dime su título.",
 }

@@ -60,6 +60,12 @@ def test_the_model_gets_the_last_eight_turns(user_client, model):
     assert [turn.text for turn in model.inputs[0].history] == list("23456789")
 
 
+def test_the_model_gets_the_start_of_a_long_earlier_message(user_client, model):
+    send_message(user_client, history=[{"role": "user", "text": "字" * 2000}])
+
+    assert model.inputs[0].history[0].text == "字" * 500
+
+
 def test_message_101_is_refused(user, user_client, model):
     consume_messages(user, 100)
 
