@@ -5,16 +5,26 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from qiaolin.common.errors import ApiError, ErrorCode
 
 MAX_PIXEL_COUNT = 50_000_000
-PHOTO_SIZE = (1600, 1600)
+MAX_EDGE_LENGTH = 1600
 PHOTO_QUALITY = 80
 THUMBNAIL_SIZE = (384, 384)
 THUMBNAIL_QUALITIES = (75, 60, 45, 30, 15, 5)
 MAX_THUMBNAIL_BYTES = 25_000
+
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -26,7 +36,12 @@ class EncodedPhoto:
 def encode_photo(upload: IO[bytes]) -> EncodedPhoto:
     try:
         image = decode_jpeg(upload)
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+    except Image.DecompressionBombError as error:
+        raise ApiError(
+            ErrorCode.IMAGE_INVALID, f"file exceeds {MAX_PIXEL_COUNT} pixels."
+        ) from error
+    except Exception as error:
+        # Besides OSError, Pillow's parsers raise IndexError, TypeError and others on damaged data.
         raise ApiError(ErrorCode.IMAGE_INVALID, "file is not a complete JPEG image.") from error
     return EncodedPhoto(encode_jpeg(image, PHOTO_QUALITY), encode_thumbnail(image))
 
@@ -35,11 +50,25 @@ def decode_jpeg(upload: IO[bytes]) -> Image.Image:
     # The JPEG plugin also opens the multi-picture (MPO) files that phones write.
     source = Image.open(upload, formats=["JPEG"])
     if source.width * source.height > MAX_PIXEL_COUNT:
-        raise ApiError(ErrorCode.IMAGE_INVALID, f"file exceeds {MAX_PIXEL_COUNT} pixels.")
-    source.thumbnail(PHOTO_SIZE, reducing_gap=1)
-    image = convert_to_srgb(ImageOps.exif_transpose(source))
+        raise Image.DecompressionBombError
+    image = convert_to_srgb(rotate_upright(downscale_image(source), source.getexif()))
     image.info.clear()
     return image
+
+
+def downscale_image(image: Image.Image) -> Image.Image:
+    # Image.thumbnail would round the short edge of a very narrow image down to 0.
+    scale = min(1, MAX_EDGE_LENGTH / max(image.size))
+    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
+    # The decoder itself halves a large image, which saves time and memory.
+    image.draft(None, size)
+    return image.resize(size)
+
+
+def rotate_upright(image: Image.Image, exif: Image.Exif) -> Image.Image:
+    # ImageOps.exif_transpose also re-encodes the other tags, and raises if one has the wrong type.
+    transposition = TRANSPOSITION_BY_ORIENTATION.get(exif.get(ExifTags.Base.Orientation, 1))
+    return image if transposition is None else image.transpose(transposition)
 
 
 def convert_to_srgb(image: Image.Image) -> Image.Image:

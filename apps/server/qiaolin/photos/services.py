@@ -16,6 +16,8 @@ from qiaolin.photos.models import Photo, PhotoStatus
 
 UPLOAD_QUOTA = Quota("uploads", limit=200)
 UNATTACHED_PHOTO_LIFETIME = timedelta(hours=24)
+# Each photo takes two storage calls, so this bounds the time that a request spends deleting.
+DELETION_BATCH_SIZE = 20
 
 
 def upload_photo(*, uploader: User, file: IO[bytes]) -> Photo:
@@ -42,16 +44,18 @@ def attach_photos(*, uploader: User, keys: Collection[str]) -> None:
 
 
 def discard_photos(*, keys: Collection[str]) -> None:
-    """Delete the photos after commit. If storage fails, `purge_unused_photos` completes it."""
+    """Delete one batch after commit. `purge_unused_photos` deletes the rest, and what fails."""
     Photo.objects.filter(key__in=keys).update(status=PhotoStatus.DISCARDED)
-    transaction.on_commit(lambda: delete_photos(keys=keys), robust=True)
+    if batch := list(keys)[:DELETION_BATCH_SIZE]:
+        transaction.on_commit(lambda: delete_photos(keys=batch), robust=True)
 
 
 def delete_photos(*, keys: Collection[str]) -> None:
+    release_connection()
     for key in keys:
         storage.delete_object(key)
         storage.delete_object(get_thumbnail_key(key))
-        Photo.objects.filter(key=key).delete()
+    Photo.objects.filter(key__in=keys).delete()
 
 
 def purge_unused_photos() -> None:
@@ -59,4 +63,5 @@ def purge_unused_photos() -> None:
         status=PhotoStatus.UNATTACHED, created_at__lte=timezone.now() - UNATTACHED_PHOTO_LIFETIME
     ).update(status=PhotoStatus.DISCARDED)
     discarded = Photo.objects.filter(status=PhotoStatus.DISCARDED)
-    delete_photos(keys=list(discarded.values_list("key", flat=True)))
+    while batch := list(discarded.values_list("key", flat=True)[:DELETION_BATCH_SIZE]):
+        delete_photos(keys=batch)
