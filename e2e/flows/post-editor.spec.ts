@@ -1,5 +1,6 @@
-import { addPhotos, fillJob, pressSave } from '../support/editor';
+import { addPhotos, fillJob, pressSave, startJobPost } from '../support/editor';
 import { API_URL } from '../support/environment';
+import { createEmailAddress, signInByCode } from '../support/signIn';
 import { expect, openApp, test } from '../support/test';
 
 const cityId = 'us-seattle';
@@ -19,8 +20,7 @@ test('acceptance 3: a job with two photos and WhatsApp only is published', async
   server,
 }) => {
   await openApp(page, '/', { cityId, login: await server.createLogin() });
-  await page.getByRole('button', { name: 'Post', exact: true }).last().click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Job/ }).click();
+  await startJobPost(page);
   await fillJob(page, 'Wok cook wanted');
   await addPhotos(page, ['restaurant', 'kitchen']);
   await page.getByRole('textbox', { name: 'WhatsApp' }).fill('(206) 555-0142');
@@ -112,6 +112,22 @@ test('a change after a lost response ends up in the one post', async ({ page, se
 
   await expect(page.getByRole('heading', { name: 'Two waiters wanted' })).toBeVisible();
   expect(await listOwnTitles(server, login)).toEqual(['Two waiters wanted']);
+});
+
+test('a 401 at Save publishes the form after sign-in', async ({ page, server }) => {
+  const email = createEmailAddress();
+  const login = await server.createLogin({ email, ...DEFAULT_CONTACT });
+  await openJobEditor(page, login);
+  await fillJob(page, 'Sushi chef wanted');
+  await addPhotos(page, ['restaurant']);
+  await expect(page.getByText('Cover')).toBeVisible();
+  await server.call('DELETE', '/auth/session', { login });
+
+  await pressSave(page);
+  await signInByCode(page, server, email);
+
+  await expect(page.getByRole('heading', { name: 'Sushi chef wanted' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Photo 1 of 1/ })).toBeVisible();
 });
 
 test('an edit returns to the changed post', async ({ page, server }) => {

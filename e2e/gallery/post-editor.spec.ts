@@ -80,6 +80,15 @@ test('photo states', async ({ page, server, t, capture }) => {
   await capture('editor-bedrooms');
 });
 
+test('dictation', async ({ page, context, server, t, capture }) => {
+  await context.grantPermissions(['microphone']);
+  await openApp(page, '/editor?category=help', { cityId, login: await server.createLogin() });
+  await getButton(page, t('voice.dictate')).last().click();
+  await getButton(page, t('consent.accept')).click();
+  await expect(getButton(page, t('voice.finish'))).toBeVisible();
+  await capture('editor-dictation');
+});
+
 test('restored item draft', async ({ page, context, server, t, capture }) => {
   await openApp(page, '/editor?category=item', { cityId, login: await server.createLogin() });
   await getTextbox(page, t('editor.title')).fill('搬家出三人沙发');

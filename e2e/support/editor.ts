@@ -4,6 +4,15 @@ import type { Page } from '@playwright/test';
 
 const PHOTO_DIRECTORY = path.resolve(__dirname, '../../apps/server/dev/seed/photos');
 
+/** Chooses a job in the sheet of the Post tab. */
+export async function startJobPost(page: Page) {
+  await page.getByRole('button', { name: 'Post', exact: true }).last().click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^A job/ })
+    .click();
+}
+
 /** Picks seed photos by name through the editor's library button. */
 export async function addPhotos(page: Page, names: string[], buttonName = 'Library') {
   const fileChooser = page.waitForEvent('filechooser');

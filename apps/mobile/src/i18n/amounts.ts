@@ -10,8 +10,12 @@ export type ParsedAmount =
   | { amount: number; error?: undefined }
   | { amount?: undefined; error: AmountError };
 
-const CURRENCY_MARK =
-  /^(?:[a-z]{0,2}\$|[€£¥₩₱฿₫])\s*|\s*(?:[$€£¥₩₱฿₫]|[美欧歐澳加]?元|[块塊刀欧歐镑鎊蚊])$/gi;
+const CURRENCY_NAME =
+  /[a-z]{0,2}\$|[€£¥₩₱฿₫]|usd|cad|aud|eur|gbp|[美欧歐澳加纽紐日][元金币幣刀]|英?[镑鎊]|[元块塊刀欧歐蚊]/;
+const CURRENCY_MARK = new RegExp(
+  `^(?:${CURRENCY_NAME.source}) *| *(?:${CURRENCY_NAME.source})$`,
+  'gi'
+);
 // Digits, or groups of three with one separator throughout, then at most two decimals.
 const AMOUNT = /^(\d*|[1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:([.,])(\d{0,2}))?$/;
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type { Account } from '@/api/generated/endpoints.schemas';
+import { isValidEmailAddress, normalizeEmailAddress } from '@/features/auth/emailAddress';
 import { i18n } from '@/i18n';
 
 import { parsePhoneInput, splitPhoneNumber } from './phoneNumbers';
@@ -8,7 +9,6 @@ import { parsePhoneInput, splitPhoneNumber } from './phoneNumbers';
 // WeChat finds people by ID, QQ number or phone number, so a leading digit or plus sign is valid.
 const WECHAT_ID = /^[\w+][\w-]{4,31}$/;
 const FORMATTED_NUMBER = /^[\d\s()+-]+$/;
-const emailAddressSchema = z.email().max(254);
 
 export const CONTACT_METHODS = ['phone', 'whatsapp', 'wechat', 'email'] as const;
 
@@ -64,8 +64,8 @@ export const contactsSchema = z.object({
     }),
   email: z
     .string()
-    .transform((text) => text.normalize('NFKC').replaceAll('。', '.').trim().toLowerCase() || null)
-    .refine((address) => address === null || emailAddressSchema.safeParse(address).success, {
+    .transform((text) => normalizeEmailAddress(text) || null)
+    .refine((address) => address === null || isValidEmailAddress(address), {
       error: () => i18n.t('contacts.emailInvalid'),
     }),
 });

@@ -37,7 +37,7 @@ export function DraftControls({ onDiscard, children }: DraftControlsProps): Reac
       {children}
       {hasDraft && (
         <Button
-          variant="danger"
+          variant="secondary"
           size="small"
           icon={Trash}
           label={t('editor.draft.discard')}

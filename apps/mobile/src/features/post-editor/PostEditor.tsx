@@ -41,6 +41,7 @@ export function PostEditor({
   const city = findCity(initialPost.cityId ?? null) ?? currentCity;
   const { scrollViewRef, contentRef, getContainerRef, scrollToField } = useFieldScrolling();
   const [saveBarHeight, setSaveBarHeight] = useState(0);
+  const [isDictating, setIsDictating] = useState(false);
   const postForm = usePostForm(getDraftKey(params), initialPost, city);
   const { form, photoQueue } = postForm;
   const submission = usePostSubmission(postForm, params, () => scrollToField(hasError));
@@ -59,7 +60,14 @@ export function PostEditor({
   });
   useEffect(() => void revealFocusField(), []);
 
-  const editor = { params, category: initialPost.category, city, photoQueue, getContainerRef };
+  const editor = {
+    params,
+    category: initialPost.category,
+    city,
+    photoQueue,
+    getContainerRef,
+    setIsDictating,
+  };
   return (
     <Screen>
       <EditorContext value={editor}>
@@ -76,7 +84,11 @@ export function PostEditor({
               </DraftControls>
             </View>
           </KeyboardAwareScrollView>
-          <SaveBar submission={submission} onHeightChange={setSaveBarHeight} />
+          <SaveBar
+            submission={submission}
+            isDictating={isDictating}
+            onHeightChange={setSaveBarHeight}
+          />
         </FormProvider>
       </EditorContext>
     </Screen>

@@ -24,11 +24,12 @@ import type { PostSubmission } from './usePostSubmission';
 
 interface SaveBarProps {
   submission: PostSubmission;
+  isDictating: boolean;
   onHeightChange: (height: number) => void;
 }
 
 /** Save, above the keyboard, with the reason why it is blocked, waiting or has failed. */
-export function SaveBar({ submission, onHeightChange }: SaveBarProps): ReactElement {
+export function SaveBar({ submission, isDictating, onHeightChange }: SaveBarProps): ReactElement {
   const { t } = useTranslation();
   const { photoQueue } = useEditor();
   const isOnline = useIsOnline();
@@ -39,6 +40,7 @@ export function SaveBar({ submission, onHeightChange }: SaveBarProps): ReactElem
   function renderStatus(): ReactElement {
     if (!isOnline) return <StatusText text={t('errors.offline')} />;
     if (hasFailedPhoto) return <StatusText text={t('editor.photos.blocksSave')} />;
+    if (isDictating) return <StatusText text={t('editor.dictationBlocksSave')} />;
     if (isWaitingForPhotos) return <UploadStatus onRetry={() => photoQueue.retryUploads()} />;
     return <SaveError error={submission.error} onRetry={submission.submit} />;
   }
@@ -49,7 +51,7 @@ export function SaveBar({ submission, onHeightChange }: SaveBarProps): ReactElem
         {renderStatus()}
         <Button
           label={t('common.save')}
-          disabled={!isOnline || hasFailedPhoto}
+          disabled={!isOnline || hasFailedPhoto || isDictating}
           isLoading={submission.isSaving || submission.isSaved}
           onPress={submission.submit}
         />

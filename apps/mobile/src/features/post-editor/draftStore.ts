@@ -5,7 +5,7 @@ import { DAY_MS } from '@/i18n/dates';
 import { createPersistedStore } from '@/storage/persistedStore';
 
 import { clearDraftPhotos } from './draftPhotos';
-import { type PostFormValues, postFormValuesSchema } from './postFormValues';
+import { postFormValuesSchema } from './postFormValues';
 
 /** A category's draft never expires. The others do, because their post or message may be gone. */
 const DRAFT_LIFETIME_MS = 30 * DAY_MS;

@@ -14,6 +14,7 @@ interface Editor {
   city: City;
   photoQueue: PhotoQueue;
   getContainerRef: (name: FieldName) => Ref<View>;
+  setIsDictating: (isDictating: boolean) => void;
 }
 
 export const EditorContext = createContext<Editor | null>(null);

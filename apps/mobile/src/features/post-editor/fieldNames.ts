@@ -8,6 +8,7 @@ const FIELD_NAMES_BY_API_NAME = new Map<string, FieldName>([
   ['photos', 'photos'],
   ['title', 'title'],
   ['body', 'body'],
+  ['cityId', 'district'],
   ['district', 'district'],
   ['jobType', 'jobType'],
   ['rentalType', 'rentalType'],

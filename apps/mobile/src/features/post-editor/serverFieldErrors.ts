@@ -5,6 +5,7 @@ import { type FieldName, findFieldName } from './fieldNames';
 
 function getFieldErrorMessage(codes: string[]): string {
   if (codes.includes('unknown_photo')) return i18n.t('editor.errors.unknownPhoto');
+  if (codes.includes('unknown_city')) return i18n.t('editor.errors.unknownCity');
   if (codes.includes('unknown_district')) return i18n.t('editor.errors.unknownDistrict');
   return i18n.t('editor.errors.refused');
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Field } from '@/components/Field';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { getCityName } from '@/features/cities/cities';
@@ -21,20 +22,17 @@ export function LocationSection({ canChangeCity }: { canChangeCity: boolean }): 
   return (
     <FieldContainer name="district">
       <SectionHeading title={t('editor.locationHeading')} />
-      <RowGroup>
-        <Row
-          icon={MapPin}
-          label={t('editor.city')}
-          value={getCityName(city)}
-          onPress={canChangeCity ? () => router.push('/city-picker') : undefined}
-        />
-      </RowGroup>
-      <DistrictField
-        city={city}
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-      />
+      <Field error={fieldState.error?.message}>
+        <RowGroup>
+          <Row
+            icon={MapPin}
+            label={t('editor.city')}
+            value={getCityName(city)}
+            onPress={canChangeCity ? () => router.push('/city-picker') : undefined}
+          />
+        </RowGroup>
+      </Field>
+      <DistrictField city={city} value={field.value} onChange={field.onChange} />
     </FieldContainer>
   );
 }

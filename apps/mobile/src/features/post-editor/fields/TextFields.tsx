@@ -1,14 +1,19 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { RowGroup } from '@/components/RowGroup';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 import { appendTranscript } from '@/features/voice/appendTranscript';
 import { DictationButton } from '@/features/voice/DictationButton';
 import { DictationStrip } from '@/features/voice/DictationStrip';
+import { MicrophoneDeniedRow } from '@/features/voice/MicrophoneDeniedRow';
+import { useIsMicrophoneDenied } from '@/features/voice/microphonePermission';
 import { type Dictation, useDictation } from '@/features/voice/useDictation';
 import { countCharacters } from '@/i18n/text';
 
+import { useEditor } from '../editorContext';
 import { cleanText, TEXT_LENGTHS, type TextFieldName } from '../postFormSchema';
 import type { PostFormValues } from '../postFormValues';
 import { usePostKind } from '../usePostKind';
@@ -19,6 +24,8 @@ import { FieldContainer } from './FieldContainer';
 export function TextFields({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const kind = usePostKind();
+  const { setIsDictating } = useEditor();
+  const isMicrophoneDenied = useIsMicrophoneDenied();
   const { getValues, setValue, getFieldState } = useFormContext<PostFormValues>();
   const [dictatedName, setDictatedName] = useState<TextFieldName>('title');
   const dictation = useDictation({
@@ -28,6 +35,9 @@ export function TextFields({ children }: { children: ReactNode }): ReactElement 
         shouldValidate: getFieldState(dictatedName).invalid,
       }),
   });
+
+  const isDictating = dictation.isActive && !isMicrophoneDenied;
+  useEffect(() => setIsDictating(isDictating), [isDictating, setIsDictating]);
 
   /** Returns null while the microphone serves the other field. */
   function getDictation(name: TextFieldName): Dictation | null {
@@ -55,8 +65,13 @@ export function TextFields({ children }: { children: ReactNode }): ReactElement 
         label={t('editor.body')}
         placeholder={t(`editor.kinds.${kind}.bodyPrompt`)}
         multiline
-        scrollEnabled={false}
+        style={styles.bodyInput}
       />
+      {isMicrophoneDenied && !dictation.isActive && (
+        <RowGroup>
+          <MicrophoneDeniedRow />
+        </RowGroup>
+      )}
     </>
   );
 }
@@ -89,3 +104,8 @@ function DictatedTextField({ name, dictation, ...props }: DictatedTextFieldProps
     </FieldContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long text scrolls inside the field, so that its counter and its error stay in view.
+  bodyInput: { maxHeight: 266 },
+});

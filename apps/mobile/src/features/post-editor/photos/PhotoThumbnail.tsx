@@ -13,7 +13,7 @@ import { createThemedStyles, radius, sizes, spacing } from '@/theme';
 
 import { type DraftPhoto, getPhotoUri } from '../draftPhotos';
 import { useEditor } from '../editorContext';
-import { MAX_TILE_FONT_SCALE, PhotoTile } from './PhotoTile';
+import { MAX_TILE_FONT_SCALE, PhotoTile, TILE_GAP } from './PhotoTile';
 import { UploadOverlay } from './UploadOverlay';
 
 interface PhotoThumbnailProps {
@@ -40,7 +40,7 @@ export function PhotoThumbnail({ photo, index, onMakeCover }: PhotoThumbnailProp
         onPress={onMakeCover}
         style={styles.photo}
       >
-        <Image alt="" source={getPhotoUri(photo)} style={StyleSheet.absoluteFill} />
+        <Image accessibilityLabel="" source={getPhotoUri(photo)} style={StyleSheet.absoluteFill} />
         {index === 0 && photo.key !== null && (
           <Text
             variant="tag"
@@ -76,17 +76,23 @@ export function PhotoThumbnail({ photo, index, onMakeCover }: PhotoThumbnailProp
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  photo: { flex: 1, justifyContent: 'flex-end' },
+  photo: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: radius.thumbnail,
+  },
   coverLabel: { paddingVertical: 3, backgroundColor: colors.photoScrim },
-  // A larger target would reach the tile's centre, where a tap means Retry or Make cover.
+  // The target extends into the grid's gap, away from the centre, where a tap has another meaning.
   removeButton: {
     position: 'absolute',
-    top: 0,
-    right: 0,
+    top: -TILE_GAP,
+    right: -TILE_GAP,
     alignItems: 'flex-end',
     width: sizes.touchTarget,
-    height: spacing.xxl,
-    padding: spacing.xs,
+    height: sizes.touchTarget,
+    paddingTop: TILE_GAP + spacing.xs,
+    paddingRight: TILE_GAP + spacing.xs,
   },
   removeIcon: {
     padding: spacing.xs,

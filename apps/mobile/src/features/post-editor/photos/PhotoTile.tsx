@@ -22,7 +22,6 @@ export function PhotoTile({ children }: { children: ReactNode }): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     justifyContent: 'center',
-    overflow: 'hidden',
     borderRadius: radius.thumbnail,
     backgroundColor: colors.surface,
   },

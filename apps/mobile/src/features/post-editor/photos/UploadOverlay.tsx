@@ -9,7 +9,7 @@ import { Icon } from '@/components/Icon';
 import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { createThemedStyles, spacing } from '@/theme';
+import { createThemedStyles, radius, spacing } from '@/theme';
 
 import type { Upload } from './PhotoQueue';
 import { MAX_TILE_FONT_SCALE } from './PhotoTile';
@@ -74,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: 2,
     paddingTop: spacing.md,
+    borderRadius: radius.thumbnail,
     backgroundColor: colors.photoScrim,
   },
   failed: { backgroundColor: colors.photoErrorScrim },
