@@ -33,13 +33,15 @@ export function BlockedUserRow({ user }: { user: BlockedUser }): ReactElement {
           {user.displayName}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {t('moderation.blockedUsers.since', { date: formatDate(new Date(user.blockedAt)) })}
+          {isOnline
+            ? t('moderation.blockedUsers.since', { date: formatDate(new Date(user.blockedAt)) })
+            : t('errors.offline')}
         </Text>
       </View>
       <Button
         size="small"
         variant="secondary"
-        label={t(isOnline ? 'moderation.blockedUsers.unblock' : 'errors.offline')}
+        label={t('moderation.blockedUsers.unblock')}
         aria-label={t('moderation.blockedUsers.unblockName', { name: user.displayName })}
         disabled={!isOnline}
         // The list recycles this row for other users.

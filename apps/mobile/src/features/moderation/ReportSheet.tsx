@@ -9,55 +9,27 @@ import { useIsOnline } from '@/api/connectivity';
 import { ReportReason } from '@/api/generated/endpoints.schemas';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { OfflineHint } from '@/components/OfflineHint';
 import { buildOptions } from '@/components/options';
 import { RadioGroup } from '@/components/RadioGroup';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
 
-import { type ReportFlowOptions, useReportFlow } from './useReportFlow';
+import { type ReportFlow, type ReportFlowOptions, useReportFlow } from './useReportFlow';
 
 /** Asks a guest to sign in by itself. Offers Block for a target that has an author. */
-export function ReportSheet(props: ReportFlowOptions): ReactElement {
-  const { target, onClose } = props;
+export function ReportSheet({ target, onClose, onBlocked }: ReportFlowOptions): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const flow = useReportFlow(props);
-
-  const failureNotice = isOnline ? (
-    <ErrorBanner error={flow.error} />
-  ) : (
-    <Text variant="caption" color="textSecondary" align="center">
-      {t('errors.offline')}
-    </Text>
-  );
+  const flow = useReportFlow({ target, onClose, onBlocked });
+  const footer = <ReportFooter flow={flow} />;
 
   if (flow.authorToBlock) {
     return (
       <Sheet
         title={t('moderation.block.title', { name: flow.authorToBlock.displayName })}
+        footer={footer}
         onClose={onClose}
-        footer={
-          <>
-            {failureNotice}
-            <Button
-              label={t(
-                flow.reason ? 'moderation.block.confirmWithReport' : 'moderation.block.confirm'
-              )}
-              variant="dangerFilled"
-              disabled={!isOnline}
-              isLoading={flow.isPending}
-              onPress={flow.submitStep}
-            />
-            <Button
-              label={t('common.cancel')}
-              variant="secondary"
-              disabled={flow.isPending}
-              onPress={() => flow.selectAuthorToBlock(null)}
-            />
-          </>
-        }
       >
         <RowGroup>
           <Row icon={EyeOff} label={t('moderation.block.hidesContent')} />
@@ -72,18 +44,8 @@ export function ReportSheet(props: ReportFlowOptions): ReactElement {
     <Sheet
       title={t(`moderation.report.${target.type}.title`)}
       description={t(`moderation.report.${target.type}.description`)}
+      footer={footer}
       onClose={onClose}
-      footer={
-        <>
-          {failureNotice}
-          <Button
-            label={t('moderation.report.send')}
-            disabled={!isOnline || !flow.reason}
-            isLoading={flow.isPending}
-            onPress={flow.submitStep}
-          />
-        </>
-      }
     >
       <RadioGroup
         label={t('moderation.report.reasonLabel')}
@@ -104,5 +66,39 @@ export function ReportSheet(props: ReportFlowOptions): ReactElement {
         </RowGroup>
       )}
     </Sheet>
+  );
+}
+
+function ReportFooter({ flow }: { flow: ReportFlow }): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {isOnline ? <ErrorBanner error={flow.error} /> : <OfflineHint />}
+      {flow.authorToBlock ? (
+        <>
+          <Button
+            label={t(`moderation.block.${flow.reason ? 'confirmWithReport' : 'confirm'}`)}
+            variant="dangerFilled"
+            disabled={!isOnline}
+            isLoading={flow.isPending}
+            onPress={() => void flow.submitStep()}
+          />
+          <Button
+            label={t('common.cancel')}
+            variant="secondary"
+            disabled={flow.isPending}
+            onPress={() => flow.selectAuthorToBlock(null)}
+          />
+        </>
+      ) : (
+        <Button
+          label={t('moderation.report.send')}
+          disabled={!isOnline || !flow.reason}
+          isLoading={flow.isPending}
+          onPress={() => void flow.submitStep()}
+        />
+      )}
+    </>
   );
 }

@@ -16,7 +16,7 @@ export interface ReportFlowOptions {
   onBlocked?: () => void;
 }
 
-interface ReportFlow {
+export interface ReportFlow {
   reason: ReportReason | null;
   setReason: (reason: ReportReason) => void;
   /** Not null during the step that confirms a block. */

@@ -56,7 +56,6 @@ class CaseAdmin(ReadOnlyAdmin[Case]):
         "reports__snapshot__body",
         "reports__snapshot__contacts",
     )
-    search_help_text = "Search the reported text and contacts."
     sortable_by = ()
     change_form_template = "moderation/case.html"
 

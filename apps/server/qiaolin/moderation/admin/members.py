@@ -14,7 +14,6 @@ class MemberAdmin(ReadOnlyAdmin[Member]):
     list_filter = ("status",)
     ordering = ("-created_at",)
     search_fields = ("email", "display_name")
-    search_help_text = "Search by sign-in e-mail or display name."
     change_form_template = "moderation/member.html"
 
     def get_urls(self) -> list[URLPattern]:

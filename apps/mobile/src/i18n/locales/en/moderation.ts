@@ -59,7 +59,7 @@ export const moderation = {
         'You can lose the money and have your account frozen. Use a bank or licensed service.',
     },
     paid_tasks: {
-      title: 'Pay for orders or likes is a scam',
+      title: 'Paid orders and likes are a scam',
       advice: 'Small rewards come first. Then you’re asked for your own money, and it’s gone.',
     },
     gift_cards: {

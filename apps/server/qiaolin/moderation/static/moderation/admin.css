@@ -63,6 +63,10 @@
   object-fit: cover;
 }
 
+.panel p a {
+  text-decoration: underline;
+}
+
 .panel .note {
   color: var(--body-quiet-color);
   font-size: 0.8125rem;

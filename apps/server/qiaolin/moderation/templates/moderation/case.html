@@ -3,8 +3,6 @@
 {% block content %}
 <div class="moderation-page two-columns">
   <div class="panels">
-    {% for version in versions %}{% include "moderation/content_version.html" %}{% endfor %}
-
     <section class="panel">
       <h2>{{ reports|length }} report{{ reports|pluralize }}</h2>
       <table>
@@ -30,6 +28,8 @@
         </tbody>
       </table>
     </section>
+
+    {% for version in versions %}{% include "moderation/content_version.html" %}{% endfor %}
   </div>
 
   <div class="panels">

@@ -29,7 +29,10 @@
     {% if case.status != "upheld" %}
     <form method="post" action="{% url 'admin:uphold_case' case.id %}" class="reasons">
       {% csrf_token %}
-      <p class="note">{% if case.content %}Remove it as{% else %}Uphold the reports as{% endif %} (see the <a href="/rules" target="_blank">community rules</a>):</p>
+      <p class="panel-header note">
+        <span>{% if case.content %}Remove it as:{% else %}Uphold as:{% endif %}</span>
+        <a href="/rules" target="_blank">Community rules</a>
+      </p>
       {% for value, label in reasons %}
       <button class="decision-button danger" name="reason" value="{{ value }}">{{ label }}</button>
       {% endfor %}
