@@ -123,6 +123,8 @@ DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"]["OPTIONS"] = {
     "connect_timeout": 3,
     "tcp_user_timeout": 5000,
+    # Compiling a search, including the branch that it never runs, takes longer than running it.
+    "options": "-c jit=off",
     # A short reconnect_timeout ends the pool's backoff, so service resumes right after an outage.
     "pool": {
         "min_size": 2,

@@ -9,10 +9,12 @@ from rest_framework import serializers
 from qiaolin.accounts.models import User
 from qiaolin.cities.catalog import get_city
 from qiaolin.cities.serializers import CityIdField
+from qiaolin.common.pagination import PAGE_SIZE
 from qiaolin.common.serializers import CamelCaseSerializer
 from qiaolin.posts import choices
 from qiaolin.posts.choices import Category, RentUnit
 from qiaolin.posts.input_serializers import AmountField
+from qiaolin.posts.keyword_search import filter_newest_matches
 from qiaolin.posts.models import Post, PostQuerySet
 from qiaolin.search.queries import build_keyword_filter
 
@@ -30,8 +32,6 @@ CATEGORY_BY_SUBTYPE_FILTER = {
     "item_category": Category.ITEM,
 }
 LOOKUP_BY_FILTER = {
-    "city_id": "city_id",
-    "category": "category",
     "district": "district",
     "employment": "employment",
     "listing_type": "listing_type",
@@ -79,8 +79,26 @@ def validate_price_range(filters: dict[str, Any]) -> None:
         raise serializers.ValidationError({"max_price": "Below minPrice."}, "min_value")
 
 
-def search_posts(*, filters: dict[str, Any], viewer: User | None) -> PostQuerySet:
-    """Return the cards that match `filters`, the validated data of PostFiltersSerializer."""
+def search_posts(
+    *, filters: dict[str, Any], viewer: User | None, page_number: int = 1
+) -> PostQuerySet:
+    """Return the cards that match `filters`, at least up to the first one after `page_number`.
+
+    `filters` is the validated data of PostFiltersSerializer.
+    """
+    scope = Q(**{name: filters[name] for name in ("city_id", "category") if name in filters})
+    posts = Post.objects.filter(scope & build_detail_filter(filters)).filter_listed_for(viewer)
+    if filters.get("q"):
+        keywords = build_keyword_filter(filters["q"], city_id=filters["city_id"])
+        if keywords is None:
+            return posts.none()
+        posts = filter_newest_matches(
+            posts, keywords, scope=scope, max_count=page_number * PAGE_SIZE + 1
+        )
+    return posts.select_cards()
+
+
+def build_detail_filter(filters: dict[str, Any]) -> Q:
     condition = Q(
         **{LOOKUP_BY_FILTER[name]: filters[name] for name in LOOKUP_BY_FILTER if name in filters}
     )
@@ -91,9 +109,7 @@ def search_posts(*, filters: dict[str, Any], viewer: User | None) -> PostQuerySe
         condition &= Q(includes_lodging=True)
     if has_price_range(filters):
         condition &= build_price_filter(filters)
-    if filters.get("q"):
-        condition &= build_keyword_filter(filters["q"], city_id=filters["city_id"])
-    return Post.objects.filter(condition).filter_listed_for(viewer).select_cards()
+    return condition
 
 
 def build_price_filter(filters: dict[str, Any]) -> Q:

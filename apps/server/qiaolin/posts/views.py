@@ -58,7 +58,7 @@ class PostListView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = validate_input(PostListQuerySerializer, request.query_params)
-        posts = search_posts(filters=query, viewer=get_viewer(request))
+        posts = search_posts(filters=query, viewer=get_viewer(request), page_number=query["page"])
         return Response(serialize_output(PostCardPageSerializer, fetch_page(posts, query["page"])))
 
     @extend_schema(

@@ -1,4 +1,6 @@
-"""Turns a keyword query into a filter on `search_text` and `search_tokens`."""
+"""Turns a keyword query into conditions on `search_text` and `search_tokens`."""
+
+from dataclasses import dataclass
 
 from django.db.models import Q
 
@@ -7,25 +9,24 @@ from qiaolin.search.lexicon import load_lexicon
 from qiaolin.search.normalizer import is_chinese
 from qiaolin.search.terms import split_query_terms
 
-MATCH_NOTHING = Q(pk__in=[])
+
+@dataclass(frozen=True)
+class KeywordFilter:
+    # Decides whether a row contains every term.
+    by_text: Q
+    # Lets the GIN index find the candidates. It ignores the order of bigrams.
+    by_tokens: Q
 
 
-def build_keyword_filter(query: str, *, city_id: str | None = None) -> Q:
-    """Match rows that contain every term of `query`. `city_id` adds that city's district names.
-
-    The tokens let the GIN index find rare terms. LIKE keeps bigrams adjacent, and comes first
-    because it rejects a row faster when PostgreSQL scans by date instead.
-    """
-    terms = split_query_terms(query, load_lexicon(city_id))
-    if not terms:
-        return MATCH_NOTHING
-    text_filter = Q()
+def build_keyword_filter(query: str, *, city_id: str) -> KeywordFilter | None:
+    """Return None for a query without a term. `city_id` selects the known district names."""
+    by_text = Q()
     tokens: list[str] = []
-    for term in terms:
+    for term in split_query_terms(query, load_lexicon(city_id)):
         if is_chinese(term):
-            text_filter &= Q(search_text__contains=term)
+            by_text &= Q(search_text__contains=term)
             tokens += split_bigrams(term) or [term]
         else:
-            text_filter &= Q(search_text__contains=f" {term} ")
+            by_text &= Q(search_text__contains=f" {term} ")
             tokens.append(term)
-    return text_filter & Q(search_tokens__contains=tokens)
+    return KeywordFilter(by_text, by_tokens=Q(search_tokens__contains=tokens)) if tokens else None
