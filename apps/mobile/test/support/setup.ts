@@ -31,6 +31,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('expo-audio', () => require('./audioMock'));
+jest.mock('expo-image-picker', () => require('./imagePickerMock'));
 // FlashList renders no item until it has measured a native layout.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
