@@ -13,7 +13,7 @@ SCALED_TERM = rf"(?:{NUMBER}|{HAN_DIGIT})?(?:[十百千万]|{THOUSAND_SUFFIX})�
 # In 九百一个月, the 一 belongs to "a month".
 LAST_DIGIT = rf"(?!一[个月周天晚小])(?:\d+|{HAN_DIGIT})"
 AMOUNT_PATTERN = re.compile(
-    rf"(?:{SCALED_TERM})+(?:{LAST_DIGIT})?|{NUMBER}|{HAN_DIGIT}(?=[块元刀欧镑蚊])"
+    rf"(?:{SCALED_TERM}){{1,7}}(?:{LAST_DIGIT})?|{NUMBER}|{HAN_DIGIT}(?=[块元刀欧镑蚊])"
 )
 FREE_PATTERN = re.compile(
     r"免费|不要钱|(?<![包接])送(?![货餐外])|\b(?:free|giv(?:e|ing) away|gratis|regal[oa])\b"

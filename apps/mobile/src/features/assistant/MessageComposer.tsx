@@ -63,7 +63,7 @@ export function MessageComposer({
         value={text}
         onChangeText={setUnsentText}
         placeholder={t('assistant.placeholder')}
-        onSend={sendText}
+        onSend={() => void sendText()}
         isSendDisabled={!isOnline || isAwaitingReply || excessLength > 0}
         autoStartDictation={autoStartDictation}
       />
