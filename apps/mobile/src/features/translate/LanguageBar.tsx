@@ -1,7 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { TranslationLanguage } from '@/api/generated/endpoints.schemas';
 import { IconButton } from '@/components/IconButton';
@@ -10,6 +10,9 @@ import { Pill } from '@/components/Pill';
 import { spacing } from '@/theme';
 
 import { type LanguagePair, NATIVE_LABELS, replaceLanguage, swapPair } from './languages';
+
+// Below this width, equal pills would truncate the longest language name.
+const MIN_EQUAL_PILLS_WIDTH = 360;
 
 interface LanguageBarProps {
   languages: TranslationLanguage[];
@@ -28,6 +31,8 @@ export function LanguageBar({
   disabled,
 }: LanguageBarProps): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_EQUAL_PILLS_WIDTH;
   const [openEnd, setOpenEnd] = useState<keyof LanguagePair | null>(null);
 
   function getOptionLabel(language: TranslationLanguage): string {
@@ -44,13 +49,13 @@ export function LanguageBar({
         aria-label={t(`translate.${end}.current`, { language: name })}
         disabled={disabled}
         onPress={() => setOpenEnd(end)}
-        style={styles.pill}
+        style={{ flexGrow: 1, flexBasis: isNarrow ? 'auto' : 0 }}
       />
     );
   }
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isNarrow && styles.narrowBar]}>
       {renderPill('from')}
       <IconButton
         icon={ArrowLeftRight}
@@ -80,5 +85,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  pill: { flexGrow: 1, flexBasis: 0 },
+  narrowBar: { gap: 3 },
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { hasErrorCode } from '@/api/errors';
 import { useIsSlow } from '@/api/useIsSlow';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
@@ -18,6 +19,8 @@ import type { ClipUpload } from './clipUpload';
 interface ClipUploadStatusProps {
   upload: ClipUpload;
   pendingLabel: string;
+  /** Shown when the model fails. Other errors have their own messages. */
+  failedLabel: string;
 }
 
 export function ClipUploadStatus(props: ClipUploadStatusProps): ReactElement {
@@ -25,17 +28,20 @@ export function ClipUploadStatus(props: ClipUploadStatusProps): ReactElement {
   return <AttemptStatus key={props.upload.attemptNumber} {...props} />;
 }
 
-function AttemptStatus({ upload, pendingLabel }: ClipUploadStatusProps): ReactElement {
+function AttemptStatus({ upload, pendingLabel, failedLabel }: ClipUploadStatusProps): ReactElement {
   const { t } = useTranslation();
   const hasFailed = upload.error !== null;
   const isSlow = useIsSlow(!hasFailed);
   const progressLabel = isSlow ? t('voice.slow') : pendingLabel;
+  const errorLabel = hasErrorCode(upload.error, 'translation_unavailable')
+    ? failedLabel
+    : getErrorMessage(upload.error);
   return (
     <View style={styles.row}>
       {hasFailed ? <Icon icon={CircleAlert} color="danger" /> : <Spinner />}
       <View style={styles.content}>
         <Text role={hasFailed ? 'alert' : 'status'} variant="label" style={styles.message}>
-          {hasFailed ? getErrorMessage(upload.error) : progressLabel}
+          {hasFailed ? errorLabel : progressLabel}
         </Text>
         {(hasFailed || isSlow) && (
           <Button variant="link" size="small" label={t('common.retry')} onPress={upload.retry} />

@@ -31,7 +31,15 @@ export function DictationStrip({ dictation }: DictationProps): ReactElement | nu
 
 function StripContent({ dictation: { recorder, upload, cancel } }: DictationProps): ReactElement {
   const { t } = useTranslation();
-  if (upload) return <ClipUploadStatus upload={upload} pendingLabel={t('voice.transcribing')} />;
+  if (upload) {
+    return (
+      <ClipUploadStatus
+        upload={upload}
+        pendingLabel={t('voice.transcribing')}
+        failedLabel={t('voice.transcriptionFailed')}
+      />
+    );
+  }
   if (recorder.status !== 'recording') return <DeniedNotice onClose={cancel} />;
   return (
     <View style={styles.row}>

@@ -15,15 +15,15 @@ const usePermissionStore = createPersistedStore({
 
 /** Shows the system's prompt if it is needed. Resolves to whether the app may record. */
 export async function requestMicrophonePermission(): Promise<boolean> {
-  const { status, granted } = await requestRecordingPermissionsAsync();
-  usePermissionStore.setState({ status });
-  return granted;
+  let permission = await getRecordingPermissionsAsync();
+  if (!permission.granted) permission = await requestRecordingPermissionsAsync();
+  usePermissionStore.setState({ status: permission.status });
+  return permission.granted;
 }
 
 async function refreshPermission(): Promise<void> {
-  const knownStatus = usePermissionStore.getState().status;
-  // Only the app's own prompt ends this status.
-  if (knownStatus === 'undetermined') return;
+  // The system reports no denial before the app has asked.
+  if (usePermissionStore.getState().status === 'undetermined') return;
   const { status } = await getRecordingPermissionsAsync();
   usePermissionStore.setState({ status });
 }

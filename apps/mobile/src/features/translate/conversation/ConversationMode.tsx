@@ -3,6 +3,7 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '@/api/connectivity';
 import { EmptyState } from '@/components/EmptyState';
 import { useBottomPadding } from '@/components/useBottomPadding';
 import { useIsMicrophoneDenied } from '@/features/voice/microphonePermission';
@@ -33,12 +34,17 @@ export function ConversationMode({
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const languages = useOfferedLanguages();
+  const isOnline = useIsOnline();
   const isMicrophoneDenied = useIsMicrophoneDenied();
   const turns = useConversationStore((conversation) => conversation.turns);
   const turnRecorder = useTurnRecorder();
   const { recorder, pair, recordingSide } = turnRecorder;
   const scrollViewRef = useRef<ScrollView>(null);
   const isEmpty = turns.length === 0 && recordingSide === null;
+
+  function scrollToLatestTurn(): void {
+    if (!isEmpty) scrollViewRef.current?.scrollToEnd();
+  }
 
   return (
     <View style={[styles.mode, { paddingBottom }]}>
@@ -52,9 +58,9 @@ export function ConversationMode({
         ref={scrollViewRef}
         tabIndex={0}
         contentContainerStyle={styles.turns}
-        onContentSizeChange={isEmpty ? undefined : () => scrollViewRef.current?.scrollToEnd()}
+        onContentSizeChange={scrollToLatestTurn}
       >
-        {isEmpty && !isMicrophoneDenied && (
+        {isEmpty && isOnline && !isMicrophoneDenied && (
           <EmptyState
             icon={MessagesSquare}
             tone="translate"
@@ -72,21 +78,19 @@ export function ConversationMode({
           </View>
         )}
         {!recordingSide && turns.some(isTranslated) && <ConversationActions />}
+        <OfflineNotice onOpenPhrases={onOpenPhrases} />
         {isMicrophoneDenied && <MicrophoneDenied onOpenText={onOpenText} />}
       </ScrollView>
       {!isMicrophoneDenied && (
-        <View style={styles.footer}>
-          <OfflineNotice onOpenPhrases={onOpenPhrases} />
-          <View style={styles.controls}>
-            <View style={styles.microphone}>
-              <MicrophoneButton side="a" turnRecorder={turnRecorder} />
-            </View>
-            <View style={styles.autoSpeak}>
-              <AutoSpeakButton />
-            </View>
-            <View style={styles.microphone}>
-              <MicrophoneButton side="b" turnRecorder={turnRecorder} />
-            </View>
+        <View style={styles.controls}>
+          <View style={styles.microphone}>
+            <MicrophoneButton side="a" turnRecorder={turnRecorder} />
+          </View>
+          <View style={styles.autoSpeak}>
+            <AutoSpeakButton />
+          </View>
+          <View style={styles.microphone}>
+            <MicrophoneButton side="b" turnRecorder={turnRecorder} />
           </View>
         </View>
       )}
@@ -97,8 +101,8 @@ export function ConversationMode({
 const styles = StyleSheet.create({
   mode: { flex: 1 },
   turns: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  controls: { flexDirection: 'row' },
+  // The height fits a label of two lines, so that the buttons stay still when a label changes.
+  controls: { flexDirection: 'row', minHeight: 136, paddingHorizontal: spacing.lg },
   microphone: { flex: 1 },
   autoSpeak: { paddingTop: spacing.xl },
 });

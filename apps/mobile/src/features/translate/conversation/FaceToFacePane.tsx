@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { TranslationLanguage } from '@/api/generated/endpoints.schemas';
 import { OfflineHint } from '@/components/OfflineHint';
+import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 
@@ -15,6 +16,8 @@ import type { TurnRecorder } from './useTurnRecorder';
 
 interface FaceToFacePaneProps {
   side: Side;
+  /** Whether this person reads the UI language, and so gets the status messages. */
+  isOwner?: boolean;
   latestTurn: Turn | undefined;
   turnRecorder: TurnRecorder;
 }
@@ -38,11 +41,17 @@ export function FaceToFacePane(props: FaceToFacePaneProps): ReactElement {
   );
 }
 
-function PaneContent({ side, latestTurn, turnRecorder }: FaceToFacePaneProps): ReactElement {
+function PaneContent({
+  side,
+  isOwner,
+  latestTurn,
+  turnRecorder,
+}: FaceToFacePaneProps): ReactElement {
   const { recorder, pair, recordingSide } = turnRecorder;
   if (recordingSide === side) return <RecordingCard side={side} recorder={recorder} />;
-  if (latestTurn?.side === side && !isTranslated(latestTurn)) {
-    return <PendingCard turn={latestTurn} />;
+  if (latestTurn && !isTranslated(latestTurn)) {
+    if (isOwner) return <PendingCard turn={latestTurn} />;
+    if (!latestTurn.upload.error) return <Spinner />;
   }
 
   const language = getSidePair(pair, side).from;

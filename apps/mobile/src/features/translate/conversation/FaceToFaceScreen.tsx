@@ -53,7 +53,7 @@ export function FaceToFaceScreen(): ReactElement {
           )}
           <View style={styles.line} />
         </View>
-        <FaceToFacePane side={isOwnerSideB ? 'b' : 'a'} {...paneProps} />
+        <FaceToFacePane isOwner side={isOwnerSideB ? 'b' : 'a'} {...paneProps} />
       </View>
     </Screen>
   );

@@ -72,7 +72,11 @@ export function PendingCard({ turn }: { turn: PendingTurn }): ReactElement {
   const styles = useStyles();
   return (
     <Card style={[styles.status, turn.upload.error && styles.failed]}>
-      <ClipUploadStatus upload={turn.upload} pendingLabel={t('translate.conversation.pending')} />
+      <ClipUploadStatus
+        upload={turn.upload}
+        pendingLabel={t('translate.conversation.pending')}
+        failedLabel={t('translate.conversation.failed')}
+      />
     </Card>
   );
 }

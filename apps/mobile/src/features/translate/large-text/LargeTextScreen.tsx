@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -29,7 +29,7 @@ export function LargeTextScreen(): ReactElement {
     <Screen>
       <ScreenHeader leadingButton="close">
         <IconButton
-          icon={RotateCw}
+          icon={RotateCwSquare}
           label={t('translate.rotate')}
           onPress={() => setIsRotated(!isRotated)}
         />
@@ -39,7 +39,7 @@ export function LargeTextScreen(): ReactElement {
           <Text
             variant="display"
             maxFontSizeMultiplier={1.3}
-            style={fitFontSize(largeText.text, { min: 28, max: windowWidth / 8 })}
+            style={fitFontSize(largeText.text, { min: 28, max: windowWidth / 9 })}
           >
             {largeText.text}
           </Text>

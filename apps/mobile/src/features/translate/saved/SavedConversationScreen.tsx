@@ -13,7 +13,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { showToast } from '@/components/toast';
 import { useBottomPadding } from '@/components/useBottomPadding';
-import { formatTimestamp } from '@/i18n/dates';
+import { formatDate } from '@/i18n/dates';
 import { spacing } from '@/theme';
 
 import { AccuracyNote } from '../AccuracyNote';
@@ -49,7 +49,7 @@ export function SavedConversationScreen(): ReactElement {
   }
   return (
     <Screen>
-      <ScreenHeader title={formatTimestamp(firstTurn.createdAt)}>
+      <ScreenHeader title={formatDate(new Date(firstTurn.createdAt))}>
         <IconButton
           icon={Trash}
           color="danger"

@@ -17,6 +17,9 @@ import { fitFontSize } from '../large-text/fitFontSize';
 import { openLargeText } from '../large-text/openLargeText';
 import { useSpeakControl } from '../SpeakButton';
 
+// Below a longer result, the actions would be off screen.
+const LONG_RESULT_LENGTH = 160;
+
 export function ResultCard({ result }: { result: Utterance }): ReactElement {
   const { t } = useTranslation();
   const speakControl = useSpeakControl(result);
@@ -31,22 +34,24 @@ export function ResultCard({ result }: { result: Utterance }): ReactElement {
       <Text variant="label" color="accent">
         {NATIVE_LABELS[result.language].name}
       </Text>
-      <Text
-        selectable
-        aria-live="polite"
-        weight="medium"
-        style={fitFontSize(result.text, { min: 17, max: 26 })}
-      >
-        {result.text}
-      </Text>
-      <View style={styles.actions}>
-        <ResultAction {...speakControl} />
-        <ResultAction icon={Copy} label={t('common.copy')} onPress={copyResult} />
-        <ResultAction
-          icon={Maximize2}
-          label={t('translate.enlarge')}
-          onPress={() => openLargeText(result)}
-        />
+      <View style={[styles.body, result.text.length > LONG_RESULT_LENGTH && styles.actionsFirst]}>
+        <Text
+          selectable
+          aria-live="polite"
+          weight="medium"
+          style={fitFontSize(result.text, { min: 17, max: 26 })}
+        >
+          {result.text}
+        </Text>
+        <View style={styles.actions}>
+          <ResultAction {...speakControl} />
+          <ResultAction icon={Copy} label={t('common.copy')} onPress={copyResult} />
+          <ResultAction
+            icon={Maximize2}
+            label={t('translate.enlarge')}
+            onPress={() => openLargeText(result)}
+          />
+        </View>
       </View>
     </GradientSurface>
   );
@@ -58,6 +63,8 @@ function ResultAction(props: ButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.lg },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.lg },
+  body: { gap: spacing.lg },
+  actionsFirst: { flexDirection: 'column-reverse' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -78,7 +78,7 @@ export function SourceCard({ translation }: { translation: TextTranslationState 
 
 const styles = StyleSheet.create({
   inputRow: { flexDirection: 'row', alignItems: 'flex-start' },
-  input: { paddingTop: spacing.lg, paddingLeft: spacing.lg, fontSize: 18, lineHeight: 26 },
+  input: { marginTop: spacing.lg, paddingLeft: spacing.lg, fontSize: 18, lineHeight: 26 },
   clearButton: { marginTop: 6, marginRight: spacing.xs },
   actions: {
     flexDirection: 'row',

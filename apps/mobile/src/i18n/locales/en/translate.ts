@@ -33,12 +33,13 @@ export const translate = {
     title: 'Conversation',
     faceToFace: 'Face to face',
     pending: 'Translating…',
+    failed: 'Couldn’t translate this.',
     save: 'Save conversation',
     saved: 'Saved',
     empty: {
       title: 'Take turns speaking',
       description:
-        'Tap your microphone, speak, then tap again. Nothing is kept after you leave unless you save it.',
+        'Tap your microphone, speak, then tap again.\nNothing is kept unless you save it.',
     },
     autoSpeak: {
       label: 'Read translations aloud',

@@ -4,6 +4,7 @@ export const voice = {
   finish: 'Finish recording',
   discard: 'Discard recording',
   transcribing: 'Writing it down…',
+  transcriptionFailed: 'Couldn’t write this down.',
   slow: 'Still working…',
   recordingFailed: 'The microphone didn’t start. End any call that is using it and try again.',
   playbackFailed: 'This phone couldn’t read that aloud. Try again.',

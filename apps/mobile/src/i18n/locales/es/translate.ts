@@ -35,6 +35,7 @@ export const translate: typeof en.translate = {
     title: 'Conversación',
     faceToFace: 'Cara a cara',
     pending: 'Traduciendo…',
+    failed: 'No se pudo traducir.',
     save: 'Guardar conversación',
     saved: 'Guardada',
     empty: {

@@ -6,6 +6,7 @@ export const voice: typeof en.voice = {
   finish: 'Terminar la grabación',
   discard: 'Descartar la grabación',
   transcribing: 'Pasando a texto…',
+  transcriptionFailed: 'No se pudo transcribir.',
   slow: 'Sigue en curso…',
   recordingFailed: 'El micrófono no se activó. Si estás en una llamada, cuelga y prueba otra vez.',
   playbackFailed: 'No se pudo leer en voz alta. Inténtalo de nuevo.',

@@ -16,7 +16,7 @@ export const consent: ChineseMessages<typeof en.consent> = {
     title: '助手',
     description: '你的消息、最近的聊天、所在城市，以及你发布的信息标题。',
   },
-  retention: '侨邻的服务器不保存你的消息和录音。你可以随时在“我的”里关闭。',
+  retention: '侨邻的服务器不保存你的消息和录音。你可以随时在“我”页面关闭。',
   accept: '同意并继续',
   decline: '暂不使用',
   setting: {

@@ -36,11 +36,12 @@ export const translate: ChineseMessages<typeof en.translate> = {
     title: '对话',
     faceToFace: '面对面',
     pending: '正在翻译…',
+    failed: '这句没翻译出来。',
     save: '保存对话',
     saved: '已保存',
     empty: {
       title: '你一句，我一句',
-      description: '点自己的麦克风说话，说完再点一下。没保存的对话，离开后就会清除。',
+      description: '点自己的麦克风说话，说完再点一下。\n没保存的对话，离开后就会清除。',
     },
     autoSpeak: {
       label: '自动朗读译文',

@@ -7,6 +7,7 @@ export const voice: ChineseMessages<typeof en.voice> = {
   finish: '说完了',
   discard: '取消这段录音',
   transcribing: '正在转成文字…',
+  transcriptionFailed: '没能转成文字。',
   slow: '还在处理…',
   recordingFailed: '麦克风没能打开。如果正在通话，请挂断后再试。',
   playbackFailed: '没能朗读，请再试一次。',
