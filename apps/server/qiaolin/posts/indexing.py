@@ -8,6 +8,8 @@ from qiaolin.posts.choices import RentalType
 from qiaolin.posts.models import Post
 from qiaolin.search.documents import build_search_document
 
+REINDEX_BATCH_SIZE = 200
+
 
 def index_post(post: Post) -> None:
     """Set the search columns of `post` from its content. The caller saves it."""
@@ -45,7 +47,7 @@ def get_searchable_labels(post: Post) -> list[labels.Label]:
     return result
 
 
-def reindex_posts(*, batch_size: int) -> int:
+def reindex_posts(*, batch_size: int = REINDEX_BATCH_SIZE) -> int:
     """Rebuild the search columns of every post, and return the number of changed rows."""
     all_ids = Post.objects.order_by("id").values_list("id", flat=True)
     changed_count = 0

@@ -5,6 +5,7 @@ from django.db import transaction
 
 from dev.seed.posts import seed_posts
 from dev.seed.users import seed_moderator, seed_users
+from qiaolin.posts.indexing import reindex_posts
 
 
 class Command(BaseCommand):
@@ -15,3 +16,5 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         seed_moderator()
         seed_posts(seed_users())
+        # The search vocabulary may have changed since the previous run.
+        reindex_posts()

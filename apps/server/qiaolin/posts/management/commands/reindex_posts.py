@@ -3,7 +3,7 @@ from typing import Any
 
 from django.core.management import BaseCommand, CommandError
 
-from qiaolin.posts.indexing import reindex_posts
+from qiaolin.posts.indexing import REINDEX_BATCH_SIZE, reindex_posts
 
 
 class Command(BaseCommand):
@@ -11,7 +11,10 @@ class Command(BaseCommand):
 
     def add_arguments(self, parser: ArgumentParser) -> None:
         parser.add_argument(
-            "--batch-size", type=int, default=200, help="Posts locked per transaction."
+            "--batch-size",
+            type=int,
+            default=REINDEX_BATCH_SIZE,
+            help="Posts locked per transaction.",
         )
 
     def handle(self, *args: Any, **options: Any) -> None:
