@@ -65,7 +65,7 @@ export function CityDetectionSection({
           color="accent"
           label={t(detection.isPending ? 'cities.locating' : 'cities.useLocation')}
           trailing={detection.isPending ? <Spinner /> : null}
-          disabled={detection.isPending}
+          aria-busy={detection.isPending}
           onPress={startDetection}
         />
       </RowGroup>

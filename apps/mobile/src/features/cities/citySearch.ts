@@ -5,7 +5,7 @@ import { getAllCountryNames } from './countries';
 
 const ACCENTS = /[\u0300-\u036f]/g;
 // A Chinese character counts as a word, so that a query can start at any of them.
-const WORDS = /[a-z\d]+|\p{L}/gu;
+const WORDS = /[a-z\d]+|[\u3400-\u9fff]/g;
 
 export interface CityMatch {
   city: City;

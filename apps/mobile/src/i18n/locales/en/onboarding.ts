@@ -1,6 +1,6 @@
 export const onboarding = {
   appName: '侨邻 Qiaolin',
-  tagline: 'Jobs, rentals, second-hand, translation\nGood neighbours, far from home',
+  tagline: 'Jobs, rentals, second-hand\nGood neighbours, far from home',
   language: 'Language',
   location: {
     title: 'See what’s near you',

@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const onboarding: typeof en.onboarding = {
   appName: '侨邻 Qiaolin',
-  tagline: 'Empleo, alquiler, segunda mano y traducción. Buenos vecinos, lejos de casa.',
+  tagline: 'Empleo, alquiler, segunda mano\nBuenos vecinos, lejos de casa',
   language: 'Idioma',
   location: {
     title: 'Mira qué hay cerca',
