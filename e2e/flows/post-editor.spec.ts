@@ -17,6 +17,7 @@ async function listOwnTitles(server, login) {
 
 test('acceptance 3: a job with two photos and WhatsApp only is published', async ({
   page,
+  browser,
   server,
 }) => {
   await openApp(page, '/', { cityId, login: await server.createLogin() });
@@ -28,10 +29,13 @@ test('acceptance 3: a job with two photos and WhatsApp only is published', async
   await pressSave(page);
 
   await expect(page.getByRole('button', { name: /^Photo 1 of 2/ })).toBeVisible();
-  const contactButtons = page
+  const visitorPage = await browser.newPage();
+  await openApp(visitorPage, page.url(), { cityId });
+  const contactButtons = visitorPage
     .getByRole('group', { name: 'Contact the poster' })
     .getByRole('button');
   await expect(contactButtons).toHaveText([/WhatsApp/]);
+  await visitorPage.close();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Jobs', exact: true }).click();
   await page.getByRole('radio', { name: 'Restaurant' }).click();

@@ -13,6 +13,7 @@ import { Banner } from '@/components/Banner';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { OfflineHint } from '@/components/OfflineHint';
 import { Text } from '@/components/Text';
 import { useBottomPadding } from '@/components/useBottomPadding';
 import { getErrorMessage } from '@/i18n/errorMessages';
@@ -38,7 +39,7 @@ export function SaveBar({ submission, isDictating, onHeightChange }: SaveBarProp
   const isWaitingForPhotos = useStore(photoQueue.store, isQueueBusy) && submission.isSaving;
 
   function renderStatus(): ReactElement {
-    if (!isOnline) return <StatusText text={t('errors.offline')} />;
+    if (!isOnline) return <OfflineHint />;
     if (hasFailedPhoto) return <StatusText text={t('editor.photos.blocksSave')} />;
     if (isDictating) return <StatusText text={t('editor.dictationBlocksSave')} />;
     if (isWaitingForPhotos) return <UploadStatus onRetry={() => photoQueue.retryUploads()} />;

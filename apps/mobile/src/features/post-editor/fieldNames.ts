@@ -16,7 +16,6 @@ const FIELD_NAMES_BY_API_NAME = new Map<string, FieldName>([
   ['payAmount', 'amount'],
   ['payUnit', 'amount'],
   ['rent', 'amount'],
-  ['rentUnit', 'amount'],
   ['price', 'amount'],
   ['contact', 'contacts'],
   ['contactPhone', 'contacts.phone'],

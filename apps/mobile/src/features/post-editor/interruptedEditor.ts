@@ -14,16 +14,14 @@ const useInterruptedEditorStore = createPersistedStore({
   initialState: { params: null },
 });
 
-export function getInterruptedEditor(): EditorParams | null {
-  return useInterruptedEditorStore.getState().params;
-}
-
 export function setInterruptedEditor(params: EditorParams | null): void {
   useInterruptedEditorStore.setState({ params });
 }
 
 /** At startup, returns to the editor whose picker outlived the app, to collect its photos. */
 export function reopenInterruptedEditor(): void {
-  const params = getInterruptedEditor();
-  if (params) router.navigate({ pathname: '/editor', params });
+  const { params } = useInterruptedEditorStore.getState();
+  if (!params) return;
+  setInterruptedEditor(null);
+  router.navigate({ pathname: '/editor', params });
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { openNewPostEditor, openPrefilledEditor } from '@/features/post-editor/openEditor';
 import { usePublishedPostId } from '@/features/posts/publishedDrafts';
@@ -124,6 +124,9 @@ describe('an assistant draft', () => {
 
   test('opens at its missing field', async () => {
     const focus = jest.spyOn(TextInput.prototype, 'focus');
+    jest
+      .spyOn(View.prototype, 'measureLayout')
+      .mockImplementation((_ancestor, onSuccess) => onSuccess(0, 400, 358, 52));
 
     await openAssistantDraft({ focusField: 'body' });
 

@@ -1,20 +1,13 @@
+import * as picker from '@test/support/imagePickerMock';
 import { mockApi } from '@test/support/mockApi';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { getServices } from '@/services/registry';
 
-import {
-  buildPickerResult,
-  PHOTO_URI,
-  picker,
-  pickPhotos,
-  readDraftFiles,
-  UNDETERMINED,
-} from './photoSupport';
+import { buildPickerResult, PHOTO_URI, pickPhotos, readDraftFiles } from './photoSupport';
 import { pressButton, publishPost, renderEditor, renderSignedIn, typeText } from './support';
 
-jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => require('./imageManipulatorMock'));
 
 const DENIED = { granted: false, canAskAgain: false };
@@ -116,7 +109,7 @@ describe('a denied source', () => {
   test('returns once the user has allowed it in the settings', async () => {
     const addListener = jest.spyOn(AppState, 'addEventListener').mockClear();
     await renderEditor();
-    picker.getCameraPermissionsAsync.mockResolvedValue(UNDETERMINED);
+    picker.getCameraPermissionsAsync.mockResolvedValue(picker.UNDETERMINED_PERMISSION);
 
     await act(() => addListener.mock.calls.forEach(([, listener]) => listener('active')));
 

@@ -12,7 +12,6 @@ import {
   typeText,
 } from './support';
 
-jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => require('./imageManipulatorMock'));
 
 /** Each upload request in order, with the function that answers it. */

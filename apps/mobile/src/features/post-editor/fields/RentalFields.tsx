@@ -28,7 +28,7 @@ export function RentalFields(): ReactElement {
     <>
       <ChoiceField
         name="rentalType"
-        variant="segments"
+        variant="chips"
         label={t('posts.typeLabel.rental')}
         options={buildOptions(RentalType, (type) => t(`posts.rentalType.${type}`))}
       />

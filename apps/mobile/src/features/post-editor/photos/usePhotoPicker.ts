@@ -5,8 +5,8 @@ import { AppState } from 'react-native';
 
 import { showToast } from '@/components/toast';
 
-import { type EditorParams, getDraftKey } from '../editorParams';
-import { getInterruptedEditor, setInterruptedEditor } from '../interruptedEditor';
+import type { EditorParams } from '../editorParams';
+import { setInterruptedEditor } from '../interruptedEditor';
 
 export const PHOTO_SOURCES = ['library', 'camera'] as const;
 
@@ -74,10 +74,8 @@ export function usePhotoPicker({ params, maxCount, onPick }: PhotoPickerOptions)
     setDeniedSources(await findDeniedSources());
   }
 
+  // Android hands over, once, the result of a picker during which it killed the app.
   const collectPendingResult = useEffectEvent(async () => {
-    const interruptedParams = getInterruptedEditor();
-    if (!interruptedParams || getDraftKey(interruptedParams) !== getDraftKey(params)) return;
-    setInterruptedEditor(null);
     acceptResult(await ImagePicker.getPendingResultAsync());
   });
   useEffect(() => void collectPendingResult(), []);
