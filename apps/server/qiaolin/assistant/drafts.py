@@ -1,5 +1,6 @@
 """A draft is an unsaved Post, so that the rules of posts apply to it unchanged."""
 
+import re
 from decimal import Decimal
 
 from qiaolin.accounts.models import User
@@ -43,9 +44,16 @@ def validate_draft(output: ModelOutput, model_input: ModelInput) -> Post:
 def select_title(output: ModelOutput, language: str) -> str:
     title = output.get("title")
     if isinstance(title, str) and len(title) >= rules.MIN_TITLE_LENGTH:
-        return title[: rules.MAX_TITLE_LENGTH]
+        return truncate_title(title)
     is_request = output.get("listingType") == ListingType.REQUEST
     return get_default_title(output["category"], is_request=is_request, language=language)
+
+
+def truncate_title(title: str) -> str:
+    """Cut `title` to the maximum length, at a space if one is near the cut."""
+    if len(title) <= rules.MAX_TITLE_LENGTH:
+        return title
+    return re.sub(r" \S{0,15}$", "", title[: rules.MAX_TITLE_LENGTH - 1]) + "…"
 
 
 def find_stated_amounts(model_input: ModelInput) -> set[Decimal]:

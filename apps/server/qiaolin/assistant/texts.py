@@ -17,9 +17,9 @@ NO_SEARCH_RESULTS = {
     "es": "Por ahora no hay nada así. Dime otra zona u otro precio, o amplía la búsqueda.",
 }
 COMPLETE_DRAFT = {
-    "zh": "草稿写好了。要改直接告诉我，没问题就点“发布”。",
-    "en": "Here’s your draft. Tell me what to change, or tap Publish.",
-    "es": "Aquí tienes el borrador. Dime qué cambiar o toca Publicar.",
+    "zh": "草稿写好了，要改直接告诉我。",
+    "en": "Here’s a draft. Anything to change?",
+    "es": "Aquí tienes el borrador. ¿Cambio algo?",
 }
 INCOMPLETE_DRAFT = {
     "zh": "草稿还差一点。直接告诉我，或者到表单里补上。",

@@ -62,7 +62,12 @@ def test_a_rental_is_available_on_the_local_date_of_its_city(request_draft):
 
 @pytest.mark.parametrize(
     ("title", "expected"),
-    [(None, "Place for rent"), ("房", "Place for rent"), ("房" * 70, "房" * 60)],
+    [
+        (None, "Place for rent"),
+        ("房", "Place for rent"),
+        ("房" * 70, "房" * 59 + "…"),
+        ("bright " * 10, "bright " * 7 + "bright…"),
+    ],
 )
 def test_a_draft_always_has_a_valid_title(request_draft, title, expected):
     assert request_draft(title=title).json()["draft"]["title"] == expected

@@ -70,7 +70,7 @@ function getFullText({ text, attachment }: Message): string {
 const styles = StyleSheet.create({
   reply: { paddingBottom: spacing.xs },
   textRow: { flexDirection: 'row' },
-  text: { flex: 1, paddingVertical: 10 },
+  text: { flex: 1, minWidth: 0, paddingVertical: 10 },
   reportButton: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -14,7 +14,6 @@ import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { openPostList } from '@/features/posts/postFilters';
-import { CATEGORY_ICONS } from '@/features/posts/postIcons';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { spacing } from '@/theme';
 
@@ -42,7 +41,6 @@ export function FailureCard({ error, onRetry }: FailureCardProps): ReactElement 
         {Object.values(Category).map((category) => (
           <View key={category} style={styles.category}>
             <Chip
-              icon={CATEGORY_ICONS[category]}
               label={t(`posts.category.${category}`)}
               onPress={() => openPostList({ category })}
             />

@@ -8,6 +8,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import { Card } from '@/components/Card';
+import { GradientSurface } from '@/components/GradientSurface';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
@@ -53,7 +54,9 @@ export function Welcome({
       contentContainerStyle={styles.content}
     >
       <View style={styles.introduction}>
-        <IconTile icon={Sparkles} size={64} />
+        <GradientSurface style={styles.iconSurface}>
+          <Icon icon={Sparkles} color="accent" size={28} />
+        </GradientSurface>
         <Text role="heading" variant="display">
           {t('assistant.welcome.title')}
         </Text>
@@ -81,6 +84,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   introduction: { gap: spacing.md, paddingHorizontal: spacing.xs, paddingBottom: spacing.lg },
+  iconSurface: { alignSelf: 'flex-start', padding: spacing.lg },
   suggestion: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   suggestionText: { flex: 1 },
 });

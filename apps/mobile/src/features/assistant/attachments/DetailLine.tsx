@@ -19,5 +19,5 @@ export function DetailLine({ icon, text }: { icon: LucideIcon; text: string }): 
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });
