@@ -1,17 +1,15 @@
 """OpenAI-compatible chat completions, as Ollama, llama.cpp and vLLM serve them."""
 
-import re
 from collections.abc import Mapping, Sequence
 
 from django.conf import settings
 
 from qiaolin.inference.errors import InferenceError
+from qiaolin.inference.text import remove_unencodable_characters
 from qiaolin.inference.transport import post_to_model
 
 REASONING_START_TAG = "<think>"
 REASONING_END_TAG = "</think>"
-# PostgreSQL refuses NUL, and UTF-8 cannot encode a lone surrogate.
-UNENCODABLE_PATTERN = re.compile("[\x00\ud800-\udfff]")
 
 
 def complete_chat(
@@ -54,7 +52,7 @@ def complete_chat(
 def extract_content(completion: object) -> str:
     match completion:
         case {"choices": [{"finish_reason": "stop", "message": {"content": str(content)}}, *_]}:
-            return UNENCODABLE_PATTERN.sub("", content)
+            return remove_unencodable_characters(content)
         case {"choices": [{"finish_reason": "length"}, *_]}:
             raise InferenceError("The reply was cut off at max_tokens or the context size.")
     raise InferenceError("The response is not a finished chat completion.")

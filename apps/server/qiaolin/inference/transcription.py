@@ -3,6 +3,7 @@
 from django.conf import settings
 
 from qiaolin.inference.errors import InferenceError
+from qiaolin.inference.text import remove_unencodable_characters
 from qiaolin.inference.transport import post_to_model
 
 # The app waits 60 s for a speech turn, which also covers the upload and the translation.
@@ -30,5 +31,5 @@ def transcribe_wav(*, wav: bytes, language_code: str) -> str:
     match transcription:
         case {"text": str(text)}:
             # whisper.cpp ends every segment with a line break.
-            return " ".join(text.split())
+            return " ".join(remove_unencodable_characters(text).split())
     raise InferenceError("The response is not a transcription.")

@@ -16,6 +16,8 @@ MAX_DURATION_SECONDS = 60
 DURATION_TOLERANCE_SECONDS = 1
 MAX_PCM_SIZE = (MAX_DURATION_SECONDS + DURATION_TOLERANCE_SECONDS) * SAMPLE_RATE * BYTES_PER_SAMPLE
 
+# Resampling from a rate far outside this range takes many seconds.
+INPUT_SAMPLE_RATES = range(8_000, 96_001)
 CODEC_NAMES = ("aac", "opus", "pcm_s16le")
 # FFmpeg also reads playlists, which name other files and URLs. It may open nothing but the upload.
 CONTAINER_OPTIONS = {
@@ -43,7 +45,8 @@ def decode_clip(clip: bytes) -> bytes:
                 )
     except (av.FFmpegError, ValueError, OverflowError) as error:
         raise ApiError(
-            ErrorCode.AUDIO_INVALID, "audio is not AAC in M4A, Opus in WebM, or 16-bit WAV."
+            ErrorCode.AUDIO_INVALID,
+            "audio is not AAC in M4A, Opus in WebM, or 16-bit WAV, at 8 to 96 kHz.",
         ) from error
     return bytes(pcm)
 
@@ -56,6 +59,8 @@ def generate_pcm_chunks(clip: bytes) -> Iterator[bytes]:
             raise ValueError(f"clip has no audio stream in one of {CODEC_NAMES}.")
         # None flushes the resampler.
         for decoded_frame in chain(container.decode(stream), [None]):
+            if decoded_frame and decoded_frame.sample_rate not in INPUT_SAMPLE_RATES:
+                raise ValueError(f"Sample rate {decoded_frame.sample_rate} is out of range.")
             for frame in resampler.resample(decoded_frame):
                 yield bytes(frame.planes[0])[: frame.samples * BYTES_PER_SAMPLE]
 

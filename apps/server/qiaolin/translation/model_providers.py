@@ -21,7 +21,7 @@ SYSTEM_PROMPT = (
     "as digits, and convert no unit or currency.\n"
     "Reply with the {target} translation alone, without quotation marks, notes or romanization."
 )
-NUMBER_REMINDER = "\nCopy each number exactly as the text writes it. Omit none and add none."
+NUMBER_REMINDER = "\nWrite every number in digits, with its exact value. Omit none and add none."
 # The text comes last and has no closing delimiter that it could imitate.
 USER_PROMPT = "Translate everything below this line from {source} into {target}.\n\n{text}"
 

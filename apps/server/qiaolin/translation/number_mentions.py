@@ -48,8 +48,19 @@ SCALE_SUFFIX_PATTERN = re.compile(
 )
 CLOCK_PATTERN = re.compile(r":\d\d|\s?(?:h(?![a-z])|uhr|[点點时時시])")
 MONTH_PATTERN = re.compile(r"\s?[月월]")
-# A small number after one of these is an ordinal, a denominator or the end of a longer number.
-FRAGMENT_PREFIXES = ("第", "/", "ty-", "ty ", "nta y ", "nta e ", "vinte e ", "vingt-", "nte-")
+# After these, a small number is an ordinal, an estimate, a denominator or part of a longer one.
+FRAGMENT_PREFIXES = (
+    "第",
+    "几",
+    "/",
+    "ty-",
+    "ty ",
+    "nta y ",
+    "nta e ",
+    "vinte e ",
+    "vingt-",
+    "nte-",
+)
 
 
 @dataclass(frozen=True)
@@ -99,7 +110,9 @@ def build_mention(
     is_fragment = match.string.endswith(FRAGMENT_PREFIXES, 0, match.start())
     is_month = MONTH_PATTERN.match(match.string, match.end())
     unit = find_unit(match)
-    if not (match["digits"] or unit) or (max(values) <= 12 and (is_fragment or is_month)):
+    # The zeros of 15:00 count nothing.
+    is_count = (match["digits"] or unit) and any(values)
+    if not is_count or (max(values) <= 12 and (is_fragment or is_month)):
         return NumberMention(all_values)
     # A dose of 1 may become "a tablet".
     is_essential = (unit == "dose" and 1 not in values) or max(values) > MAX_PARAPHRASED_VALUE

@@ -37,7 +37,7 @@ SCALE_WORDS = {
 HALF_WORDS = r"[半½반]|1/2|\b(?:half|medi[oa]|mitad|demie?|moitié|mezz[oa]|mei[oa]|halbe?[ns]?)\b"
 DOSE_UNITS = (
     r"(?:mg|mcg|[µμ]g|ml|iu|ui)(?![a-z])|mill?igram|microgram|mill?ilit"
-    r"|tablet|pill|pastill|comprim|compress|c[aá]psul|kapsel|gélule"
-    r"|drops|gotas|gouttes|gocce|tropfen|毫克|毫升|微克|[片粒颗顆滴錠알정]"
+    r"|tablet|pills?\b|pillol|pastill|comprim|compress|c[aá]psul|kapsel|gélule"
+    r"|drops|gotas|gouttes|gocce|tropfen|毫克|毫升|微克|[片粒颗顆滴錠]|[알정](?:[을씩만]|\b)"
 )
 FREQUENCY_UNITS = r"times|veces|fois|volte|vezes|mal\b|[次回번회]"

@@ -1,10 +1,4 @@
-"""A local HTTP server that stands in for the operator's model servers.
-
-@pytest.fixture
-def model_stub(settings):
-    with serve_model_stub(settings) as stub:
-        yield stub
-"""
+"""A local HTTP server that stands in for the operator's model servers."""
 
 import socket
 from contextlib import contextmanager
@@ -20,6 +14,12 @@ TRANSCRIPTION_PATH = "/v1/audio/transcriptions"
 def build_completion(content, finish_reason="stop"):
     message = {"role": "assistant", "content": content}
     return {"choices": [{"index": 0, "message": message, "finish_reason": finish_reason}]}
+
+
+class StubServer(HTTPServer):
+    def thread_target(self):
+        # Stopping waits for the next poll, which by default adds 0.5 s to every test.
+        self.server.serve_forever(poll_interval=0.01)
 
 
 class ModelStub:
@@ -66,7 +66,7 @@ class ModelStub:
 def serve_model_stub(settings):
     """Point both model addresses in `settings` at a new ModelStub."""
     # A bound socket that does not listen refuses every connection.
-    with HTTPServer("127.0.0.1", 0, threaded=True) as server, socket.socket() as bound_socket:
+    with StubServer("127.0.0.1", 0, threaded=True) as server, socket.socket() as bound_socket:
         bound_socket.bind(("127.0.0.1", 0))
         settings.CHAT_BASE_URL = settings.TRANSCRIPTION_BASE_URL = server.url_for("/v1")
         settings.CHAT_MODEL = "chat-model"

@@ -113,7 +113,9 @@ def test_silence_does_not_reach_the_speech_model(guest_client, model_stub, gain)
     assert model_stub.get_requests(TRANSCRIPTION_PATH) == []
 
 
-@pytest.mark.parametrize("transcript", ["", " ... ", "[BLANK_AUDIO]", "(music) (coughs)", "♪"])
+@pytest.mark.parametrize(
+    "transcript", ["", " ... ", "[BLANK_AUDIO]", "(music) (coughs)", "♪", "\ud800"]
+)
 def test_transcript_without_words_is_not_speech(guest_client, model_stub, transcript):
     model_stub.respond_with_transcript(transcript)
 

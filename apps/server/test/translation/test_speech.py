@@ -51,6 +51,18 @@ def test_unexpected_container_or_codec_is_refused(guest_client, encoding):
     assert get_error(post_speech(guest_client, encode_clip(**encoding))) == (400, "audio_invalid")
 
 
+@pytest.mark.parametrize("sample_rate", [1, 100_000_007])
+def test_implausible_sample_rate_is_refused(guest_client, sample_rate):
+    clip = encode_clip(container="wav", codec="pcm_s16le")
+    header_rate = (16_000).to_bytes(4, "little")
+
+    response = post_speech(
+        guest_client, clip.replace(header_rate, sample_rate.to_bytes(4, "little"), 1)
+    )
+
+    assert get_error(response) == (400, "audio_invalid")
+
+
 def test_playlist_cannot_read_a_file_on_the_server(guest_client, tmp_path, monkeypatch):
     (tmp_path / "private.m4a").write_bytes(encode_clip())
     monkeypatch.chdir(tmp_path)
