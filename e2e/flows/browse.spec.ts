@@ -21,3 +21,25 @@ test('acceptance 5: the shared filter lists only the shared rental', async ({ pa
 
   await expect(page.getByRole('link')).toHaveText([/Room in a flat/]);
 });
+
+test('scrolling through 45 posts shows each of them, and then the end', async ({
+  page,
+  server,
+}) => {
+  const cityId = 'pt-lisbon';
+  const titles = Array.from({ length: 45 }, (_, index) => `Job number ${index}`);
+  for (const title of titles) await server.createPost({ cityId, category: 'job', title });
+  await openApp(page, '/browse?category=job', { cityId });
+  await page.getByRole('link').first().hover();
+
+  // The list recycles its cards, so only those near the viewport exist at any time.
+  const seenTitles = new Set();
+  await expect(async () => {
+    for (const title of await page.getByText(/^Job number/).allTextContents())
+      seenTitles.add(title);
+    await page.mouse.wheel(0, 400);
+    expect(seenTitles).toEqual(new Set(titles));
+  }).toPass({ intervals: [200] });
+
+  await expect(page.getByText('That’s everything')).toBeVisible();
+});

@@ -1,21 +1,20 @@
-import { setStringAsync } from 'expo-clipboard';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Post } from '@/api/generated/endpoints.schemas';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { playImpactHaptic } from '@/components/haptics';
-import { showToast } from '@/components/toast';
-import { getServices } from '@/services/registry';
 import { spacing } from '@/theme';
 
-import { buildContactActions, type ContactAction } from './contactActions';
+import { buildContactActions } from './contactActions';
+import { CopyContactBanner } from './CopyContactBanner';
 import { StackedButton } from './StackedButton';
+import { copyContact, useContactOpener } from './useContactOpener';
 
 /** The window width per button at which an icon fits beside its label. */
-const MIN_WIDTH_PER_BUTTON = 124;
+const MIN_WIDTH_FOR_SIDE_ICON = 124;
+/** The window width per button at which the longest stacked label fits an equal share. */
+const MIN_WIDTH_FOR_EQUAL_SHARE = 77;
 
 interface ContactButtonsProps {
   post: Post;
@@ -26,38 +25,16 @@ interface ContactButtonsProps {
 export function ContactButtons({ post, isInline }: ContactButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const [failedAction, setFailedAction] = useState<ContactAction | null>(null);
+  const { openContact, failedAction } = useContactOpener();
   const actions = buildContactActions(post, t);
-  const isStacked = width / actions.length < MIN_WIDTH_PER_BUTTON * fontScale;
+  const widthPerButton = width / fontScale / actions.length;
+  const isStacked = widthPerButton < MIN_WIDTH_FOR_SIDE_ICON;
+  const hasEqualShares = isStacked && widthPerButton >= MIN_WIDTH_FOR_EQUAL_SHARE;
   const ActionButton = isStacked ? StackedButton : Button;
-
-  async function copyContact({ type, value }: ContactAction): Promise<void> {
-    await setStringAsync(value);
-    playImpactHaptic();
-    showToast(t(`postDetail.contact.${type === 'wechat' ? 'wechatCopied' : 'copied'}`, { value }));
-  }
-
-  async function openContact(action: ContactAction): Promise<void> {
-    setFailedAction(null);
-    try {
-      if (action.type === 'wechat') await copyContact(action);
-      await getServices().system.openUrl(action.url);
-    } catch {
-      // Cancelling iOS's call prompt rejects too, so this shows an offer and not an error.
-      setFailedAction(action);
-    }
-  }
 
   return (
     <View style={styles.container}>
-      {failedAction && (
-        <Banner
-          icon={failedAction.icon}
-          title={failedAction.value}
-          message={t('postDetail.contact.notOpened')}
-          action={{ label: t('common.copy'), onPress: () => void copyContact(failedAction) }}
-        />
-      )}
+      {failedAction && <CopyContactBanner action={failedAction} />}
       <View role="group" aria-label={t('postDetail.contact.title')} style={styles.buttons}>
         {actions.map((action, index) => (
           <ActionButton
@@ -69,7 +46,7 @@ export function ContactButtons({ post, isInline }: ContactButtonsProps): ReactEl
             accessibilityHint={t('postDetail.contact.copyHint')}
             onPress={() => openContact(action)}
             onLongPress={() => copyContact(action)}
-            style={styles.button}
+            style={[styles.button, hasEqualShares && styles.equalShare]}
           />
         ))}
       </View>
@@ -81,4 +58,5 @@ const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   button: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  equalShare: { flexBasis: 0 },
 });

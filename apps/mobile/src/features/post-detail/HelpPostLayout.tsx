@@ -47,7 +47,11 @@ function Question({ post, isOwner }: { post: Post; isOwner: boolean }): ReactEle
     <View style={styles.question}>
       {!isOwner && !isActive && <ClosedNotice />}
       <PostTitle card={post} />
-      <Poster user={post.owner}>{isOwner && <PostStatusTag post={post} />}</Poster>
+      {isOwner && (
+        <View style={styles.status}>
+          <PostStatusTag post={post} />
+        </View>
+      )}
       <PostBody post={post} />
       {post.photos.length > 0 && (
         <View style={styles.photos}>
@@ -59,6 +63,7 @@ function Question({ post, isOwner }: { post: Post; isOwner: boolean }): ReactEle
           />
         </View>
       )}
+      <Poster user={post.owner} />
       {isOwner && (
         <>
           <OwnContacts post={post} />
@@ -77,6 +82,7 @@ function Question({ post, isOwner }: { post: Post; isOwner: boolean }): ReactEle
 
 const styles = StyleSheet.create({
   question: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  status: { flexDirection: 'row' },
   photos: { overflow: 'hidden', borderRadius: radius.card },
   contact: { gap: spacing.sm },
 });

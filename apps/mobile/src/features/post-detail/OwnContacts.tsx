@@ -6,18 +6,31 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 
 import { buildContactActions } from './contactActions';
+import { CopyContactBanner } from './CopyContactBanner';
+import { copyContact, useContactOpener } from './useContactOpener';
 
-/** Lets the owner check the contacts that other people get as buttons. */
+/** Lets the owner read and try the contacts that other people get as buttons. */
 export function OwnContacts({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
+  const { openContact, failedAction } = useContactOpener();
   return (
-    <RowGroup>
-      {buildContactActions(post, t).map(
-        ({ type, icon, value }) =>
-          type !== 'sms' && (
-            <Row key={type} icon={icon} label={t(`contacts.method.${type}`)} value={value} />
-          )
-      )}
-    </RowGroup>
+    <>
+      <RowGroup>
+        {buildContactActions(post, t).map(
+          (action) =>
+            action.type !== 'sms' && (
+              <Row
+                key={action.type}
+                icon={action.icon}
+                label={t(`contacts.method.${action.type}`)}
+                value={action.value}
+                onPress={() => openContact(action)}
+                onLongPress={() => copyContact(action)}
+              />
+            )
+        )}
+      </RowGroup>
+      {failedAction && <CopyContactBanner action={failedAction} />}
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,13 +12,7 @@ import { spacing } from '@/theme';
 
 const NEW_MEMBER_PERIOD_MS = 7 * DAY_MS;
 
-interface PosterProps {
-  user: PublicUser;
-  /** Shown at the trailing edge. */
-  children?: ReactNode;
-}
-
-export function Poster({ user, children }: PosterProps): ReactElement {
+export function Poster({ user }: { user: PublicUser }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
@@ -31,12 +25,11 @@ export function Poster({ user, children }: PosterProps): ReactElement {
           {formatMembership(user.createdAt, t)}
         </Text>
       </View>
-      {children}
     </View>
   );
 }
 
-/** Gives the exact age of a new account, which the month alone would hide from a wary reader. */
+/** A new account shows its exact age, which helps the reader judge the risk of a scam. */
 function formatMembership(createdAt: string, t: TFunction): string {
   const joinDate = new Date(createdAt);
   if (Date.now() - joinDate.getTime() < NEW_MEMBER_PERIOD_MS) {
@@ -47,6 +40,6 @@ function formatMembership(createdAt: string, t: TFunction): string {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  texts: { flexGrow: 1, flexBasis: '40%' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
 });

@@ -27,7 +27,7 @@ export function StackedButton({
   return (
     <Touchable style={[styles.button, styles[variant], styles[size], style]} {...props}>
       <Icon icon={icon} color={color} />
-      <Text variant="tab" color={color}>
+      <Text variant="tab" color={color} align="center" style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -35,7 +35,8 @@ export function StackedButton({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  button: { alignItems: 'center', gap: spacing.xs, minWidth: sizes.touchTarget },
+  button: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  label: { minWidth: sizes.touchTarget - 2 * spacing.xs },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surfaceRaised },
   regular: { paddingVertical: 10, borderRadius: radius.button },

@@ -29,8 +29,7 @@ export interface PostLayoutProps extends Pick<PostDetail, 'query' | 'post' | 'is
 
 /** Loads the post that the route names. */
 export function usePostDetail(): PostDetail {
-  // A deep link can hold any text, and the ID becomes a segment of the request's path.
-  const postId = encodeURIComponent(useLocalSearchParams<{ postId: string }>().postId);
+  const { postId } = useLocalSearchParams<{ postId: string }>();
   const query = usePostQuery(postId);
   const savedCard = useSavedCard(postId);
   const userId = useUserId();

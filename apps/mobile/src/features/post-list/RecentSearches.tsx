@@ -1,12 +1,12 @@
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Category } from '@/api/generated/endpoints.schemas';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { spacing } from '@/theme';
+import { createThemedStyles, sizes, spacing } from '@/theme';
 
 import { ChipRow } from './ChipRow';
 import { clearRecentSearches, useRecentQueries } from './recentSearchesStore';
@@ -18,6 +18,7 @@ interface RecentSearchesProps {
 
 export function RecentSearches({ category, onSelect }: RecentSearchesProps): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const queries = useRecentQueries(category);
   if (queries.length === 0) return null;
   return (
@@ -27,6 +28,7 @@ export function RecentSearches({ category, onSelect }: RecentSearchesProps): Rea
           <Chip key={query} icon={RotateCcwClock} label={query} onPress={() => onSelect(query)} />
         ))}
       </ChipRow>
+      <View style={styles.separator} />
       <Button
         variant="link"
         size="small"
@@ -38,7 +40,13 @@ export function RecentSearches({ category, onSelect }: RecentSearchesProps): Rea
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.lg },
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
   queries: { flex: 1 },
-});
+  separator: {
+    width: 1,
+    height: sizes.chip,
+    marginRight: spacing.sm,
+    backgroundColor: colors.border,
+  },
+}));

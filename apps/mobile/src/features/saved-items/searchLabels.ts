@@ -62,7 +62,7 @@ export function describeSearch(
     listingType && category && category !== 'help' && t(`posts.${listingType}.${category}`),
     employment && t(`posts.employment.${employment}`),
     filters.includesLodging && t('posts.includesLodging'),
-    formatPriceRange(filters, city.currency, t),
   ];
-  return { title, description: details.filter(Boolean).join(' · ') };
+  const lines = [details.filter(Boolean).join(' · '), formatPriceRange(filters, city.currency, t)];
+  return { title, description: lines.filter(Boolean).join('\n') };
 }

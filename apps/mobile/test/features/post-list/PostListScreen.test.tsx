@@ -13,8 +13,8 @@ async function renderRentals(posts = [buildPost()]) {
   await screen.findByRole('heading', { name: 'Rentals' });
 }
 
-async function applyPriceRange(minPrice, maxPrice) {
-  await fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
+async function applyPriceRange(minPrice, maxPrice, buttonName = 'Filters') {
+  await fireEvent.press(screen.getByRole('button', { name: buttonName }));
   await fireEvent.changeText(screen.getByLabelText('Min'), minPrice);
   await fireEvent.changeText(screen.getByLabelText('Max'), maxPrice);
   await fireEvent.press(screen.getByRole('button', { name: 'Show results' }));
@@ -70,4 +70,48 @@ test('Clear filters empties the search box', async () => {
   await fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
 
   expect(screen.getByLabelText('Search rentals')).toHaveDisplayValue('');
+});
+
+test('the Price chip shows the range that its sheet sets', async () => {
+  await renderRentals();
+
+  await applyPriceRange('500', '900', 'Price');
+
+  expect(await screen.findByRole('button', { name: '$500–$900/month' })).toBeOnTheScreen();
+});
+
+test('Reset in the price sheet keeps the other filters', async () => {
+  mockApi.onGet('/posts').reply(200, buildPage([]));
+  await renderApp('/browse?category=item&district=Flushing&maxPrice=50');
+  await fireEvent.press(await screen.findByRole('button', { name: 'Up to $50' }));
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Reset' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Show results' }));
+
+  await waitFor(() =>
+    expect(getLastListParams()).toEqual({
+      cityId: 'us-new-york',
+      category: 'item',
+      district: 'Flushing',
+      page: 1,
+    })
+  );
+});
+
+test('another category keeps the query and drops the price range', async () => {
+  mockApi.onGet('/posts').reply(200, buildPage([]));
+  await renderApp('/browse?q=room');
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Rentals' }));
+  await applyPriceRange('', '900');
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'Jobs' }));
+
+  await waitFor(() =>
+    expect(getLastListParams()).toEqual({
+      cityId: 'us-new-york',
+      category: 'job',
+      q: 'room',
+      page: 1,
+    })
+  );
 });
