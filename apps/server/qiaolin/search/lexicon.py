@@ -94,16 +94,14 @@ def load_shared_table() -> PhraseTable:
 
 
 @cache
-def load_lexicon(city_id: str | None) -> Lexicon:
+def load_lexicon(city_id: str) -> Lexicon:
     """Districts are local to `city_id`: elsewhere, `Sol` and `Walnut` remain ordinary words."""
-    phrases: Phrases = {}
-    if city_id:
-        city = get_city(city_id)
-        # Every result is in the city, whether or not its text names the city.
-        for name in (city.name_zh, city.name_en, city.name_es):
-            phrases[split_units(name)] = Marker.STOP_WORD
-        for district in city.districts:
-            phrases |= build_district_phrases(district)
+    city = get_city(city_id)
+    # Every result is in the city, whether or not its text names the city.
+    city_names = map(split_units, (city.name_zh, city.name_en, city.name_es))
+    phrases: Phrases = dict.fromkeys(city_names, Marker.STOP_WORD)
+    for district in city.districts:
+        phrases |= build_district_phrases(district)
     return Lexicon(shared=load_shared_table(), local=build_phrase_table(phrases))
 
 

@@ -1,5 +1,5 @@
 from qiaolin.search.documents import build_search_document
-from qiaolin.search.queries import MATCH_NOTHING, build_keyword_filter
+from qiaolin.search.queries import build_keyword_filter
 from test.clients import get_titles
 
 
@@ -10,9 +10,10 @@ def search_titles(client, query, city_id="us-new-york"):
 def is_match(query, text, *, category="help", city_id="es-seville"):
     """Evaluate the keyword filter in memory, for sweeps that are too large for HTTP."""
     keyword_filter = build_keyword_filter(query, city_id=city_id)
-    if keyword_filter == MATCH_NOTHING:
+    if keyword_filter is None:
         return False
     document = build_search_document(text, labels=[], category=category, city_id=city_id)
-    *substrings, tokens = [value for _lookup, value in keyword_filter.children]
+    substrings = [substring for _lookup, substring in keyword_filter.by_text.children]
+    [(_lookup, tokens)] = keyword_filter.by_tokens.children
     has_substrings = all(substring in document.text for substring in substrings)
     return has_substrings and set(tokens) <= set(document.tokens)
