@@ -1,4 +1,5 @@
 import { createAnswer } from '../support/answers';
+import { signInByCode } from '../support/signIn';
 import { expect, openApp, test } from '../support/test';
 
 const cityId = 'au-sydney';
@@ -52,6 +53,17 @@ test('sending to a thread of several pages scrolls to the new answer', async ({ 
   await sendAnswer(page, 'The newest answer');
 
   await expect(page.getByRole('article').filter({ hasText: 'The newest answer' })).toBeInViewport();
+});
+
+test("a guest's answer is sent once they sign in", async ({ page, server }) => {
+  const post = await server.createPost({ cityId, category: 'help' });
+  const { user } = await server.createLogin({ uiLanguage: 'en' });
+  await openApp(page, `/posts/${post.id}`, { cityId });
+  await sendAnswer(page, 'Typed before signing in');
+
+  await signInByCode(page, server, user.email);
+
+  await expect(page.getByRole('article')).toHaveText([/Typed before signing in/]);
 });
 
 test('an unsent answer survives a restart', async ({ page, server }) => {

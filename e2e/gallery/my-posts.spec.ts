@@ -1,23 +1,13 @@
-import { readFileSync } from 'node:fs';
-
 import { createAnswer } from '../support/answers';
 import { API_URL } from '../support/environment';
 import { expect, openApp, test } from '../support/gallery';
+import { uploadSamplePhotos } from '../support/samplePhotos';
 
 const cityId = 'ca-vancouver';
 const LIST_URL = `${API_URL}/account/posts?*`;
 
 function addDays(dayCount) {
   return new Date(Date.now() + dayCount * 86_400_000).toISOString();
-}
-
-async function uploadPhoto(request, login, name) {
-  const buffer = readFileSync(`apps/server/dev/seed/photos/${name}`);
-  const response = await request.post(`${API_URL}/media`, {
-    headers: { Authorization: `Bearer ${login.token}` },
-    multipart: { file: { name, mimeType: 'image/jpeg', buffer } },
-  });
-  return (await response.json()).key;
 }
 
 test('own posts', async ({ page, request, server, locale, t, capture }) => {
@@ -37,13 +27,13 @@ test('own posts', async ({ page, request, server, locale, t, capture }) => {
     category: 'item',
     title: '14-inch laptop',
     status: 'removed',
-    photos: [await uploadPhoto(request, login, 'laptop.jpg')],
+    photos: await uploadSamplePhotos(request, login, ['laptop']),
   });
   await createPost({
     category: 'rental',
     title: 'Sunny room by the SkyTrain',
     expiresAt: addDays(-2.5),
-    photos: [await uploadPhoto(request, login, 'bedroom.jpg')],
+    photos: await uploadSamplePhotos(request, login, ['bedroom']),
   });
   await createPost({
     category: 'item',
@@ -51,7 +41,7 @@ test('own posts', async ({ page, request, server, locale, t, capture }) => {
     expiresAt: addDays(3),
     reviewOutcome: 'restored',
     itemCategory: 'furniture',
-    photos: [await uploadPhoto(request, login, 'sofa.jpg')],
+    photos: await uploadSamplePhotos(request, login, ['sofa']),
   });
   await createPost({ category: 'job', title: '川菜馆请炒锅', payAmount: 5200, payUnit: 'month' });
   await createAnswer(server, await createPost({ category: 'help' }), '列治文有好几家。');

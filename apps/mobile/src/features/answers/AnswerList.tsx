@@ -21,7 +21,7 @@ interface AnswerListProps {
   post: Post;
   query: UseInfiniteQueryResult<Answer[]>;
   header: ReactElement;
-  /** Keeps the list scrolled to its end, which also loads each remaining page. */
+  /** Loads the remaining pages and keeps the newest answer in view. */
   isPinnedToEnd: boolean;
   onScrollBeginDrag: () => void;
 }
@@ -35,15 +35,18 @@ export function AnswerList({
 }: AnswerListProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Answer>>(null);
-  const role = useUserId() === post.ownerId ? 'asker' : 'neighbour';
+  const viewerRole = useUserId() === post.ownerId ? 'asker' : 'neighbour';
   const [answerToDelete, setAnswerToDelete] = useState<Answer | null>(null);
   const [answerToReport, setAnswerToReport] = useState<Answer | null>(null);
+  const { data: answers, hasNextPage, fetchNextPage } = query;
   // `post.answerCount` includes the answers of authors that are hidden from this user.
-  const answerCount = query.data && !query.hasNextPage ? query.data.length : post.answerCount;
+  const answerCount = answers && !hasNextPage ? answers.length : post.answerCount;
 
   useEffect(() => {
-    if (isPinnedToEnd) listRef.current?.scrollToEnd();
-  }, [isPinnedToEnd, query.data]);
+    if (!isPinnedToEnd) return;
+    if (hasNextPage) void fetchNextPage();
+    else listRef.current?.scrollToEnd();
+  }, [isPinnedToEnd, answers, hasNextPage, fetchNextPage]);
 
   return (
     <>
@@ -70,14 +73,14 @@ export function AnswerList({
             )}
           </>
         }
-        {...(!query.hasNextPage && { ListFooterComponent: null })}
+        {...(!hasNextPage && { ListFooterComponent: null })}
         skeleton={<AnswerListSkeleton />}
         emptyState={
           <EmptyState
             icon={MessagesSquare}
             tone="help"
             title={t(post.status === 'active' ? 'answers.empty.title' : 'answers.empty.closed')}
-            description={post.status === 'active' ? t(`answers.empty.${role}`) : undefined}
+            description={post.status === 'active' ? t(`answers.empty.${viewerRole}`) : undefined}
           />
         }
       />

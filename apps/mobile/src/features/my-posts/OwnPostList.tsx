@@ -4,7 +4,7 @@ import LayoutList from 'lucide-react-native/icons/layout-list';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   Category,
@@ -12,9 +12,10 @@ import {
   type PostLifecycle,
 } from '@/api/generated/endpoints.schemas';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
 import { useTabBarPadding } from '@/components/useBottomPadding';
 import { useUnreadAnswerCount } from '@/features/answers/unreadAnswers';
 import { openNewPostEditor } from '@/features/post-editor/openEditor';
@@ -99,25 +100,21 @@ function NoActivePosts(): ReactElement {
       title={t('myPosts.empty.activeTitle')}
       description={t('myPosts.empty.activeDescription')}
     >
-      <View style={styles.categories}>
+      <RowGroup style={styles.categories}>
         {Object.values(Category).map((category) => (
-          <Button
+          <Row
             key={category}
-            variant="secondary"
-            size="small"
             icon={CATEGORY_ICONS[category]}
             label={t(`home.newPost.label.${category}`)}
             onPress={() => void openNewPostEditor(category)}
-            style={styles.category}
           />
         ))}
-      </View>
+      </RowGroup>
     </EmptyState>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { marginBottom: spacing.md },
-  categories: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  category: { flexGrow: 1, flexBasis: '45%' },
+  categories: { alignSelf: 'stretch' },
 });

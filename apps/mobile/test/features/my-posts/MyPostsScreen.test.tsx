@@ -80,6 +80,16 @@ test('a refused renewal says what to do next', async () => {
   expect(await screen.findByText(/limit of 20 active posts/)).toBeOnTheScreen();
 });
 
+test('closing a post that was removed meanwhile refreshes the list', async () => {
+  await renderOwnPost();
+  mockApi.onPost('/posts/post-1/close').reply(409, { code: 'post_removed' });
+  mockApi.onGet('/account/posts').reply(200, buildPage([]));
+
+  await pressButton('Mark closed');
+
+  expect(await screen.findByText('No active posts')).toBeOnTheScreen();
+});
+
 test('cancelling the confirmation deletes nothing', async () => {
   await renderOwnPost();
   await pressButton('Delete');

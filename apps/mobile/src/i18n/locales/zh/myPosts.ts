@@ -42,7 +42,7 @@ export const myPosts: ChineseMessages<typeof en.myPosts> = {
     activeTitle: '没有展示中的信息',
     activeDescription: '发布免费，每条展示 30 天。想发点什么？',
     closedTitle: '没有已结束的信息',
-    closedDescription: '过期或标记结束的信息会留在这里，随时可以续期。',
+    closedDescription: '到期或结束的信息留在这里，随时可续期。',
     showActive: '查看展示中的信息',
   },
   guest: {
