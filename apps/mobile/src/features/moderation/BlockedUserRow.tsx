@@ -27,16 +27,16 @@ export function BlockedUserRow({ user }: { user: BlockedUser }): ReactElement {
   });
   return (
     <Card style={styles.row}>
-      <Avatar name={user.displayName} />
-      <View style={styles.texts}>
-        <Text variant="subhead" numberOfLines={2}>
-          {user.displayName}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {isOnline
-            ? t('moderation.blockedUsers.since', { date: formatDate(new Date(user.blockedAt)) })
-            : t('errors.offline')}
-        </Text>
+      <View style={styles.identity}>
+        <Avatar name={user.displayName} />
+        <View style={styles.texts}>
+          <Text variant="subhead">{user.displayName}</Text>
+          <Text variant="caption" color="textSecondary">
+            {isOnline
+              ? t('moderation.blockedUsers.since', { date: formatDate(new Date(user.blockedAt)) })
+              : t('errors.offline')}
+          </Text>
+        </View>
       </View>
       <Button
         size="small"
@@ -73,12 +73,21 @@ export function BlockedUsersSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     marginBottom: spacing.sm,
     padding: spacing.md,
   },
+  // The button moves below the name when less than flexBasis remains beside it.
+  identity: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    flexGrow: 1,
+    flexBasis: 160,
+  },
   texts: { flex: 1 },
-  button: { maxWidth: '45%' },
+  button: { marginLeft: 'auto' },
   skeletonLines: { gap: spacing.sm },
 });
