@@ -43,3 +43,9 @@ test('scrolling through 45 posts shows each of them, and then the end', async ({
 
   await expect(page.getByText('That’s everything')).toBeVisible();
 });
+
+test('a list opens with its selected chip in view', async ({ page }) => {
+  await openApp(page, '/browse?category=job&jobType=driver');
+
+  await expect(page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 1 });
+});

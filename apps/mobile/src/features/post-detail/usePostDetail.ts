@@ -41,7 +41,7 @@ export function usePostDetail(): PostDetail {
 
   if (isNotFound) return { query, post: undefined, card: undefined, isOwner: false, isNotFound };
   const post = query.data && applyExpiry(query.data, query.dataUpdatedAt);
-  const card = post ?? savedCard ?? findCachedCard(postId);
+  const card = post ?? findCachedCard(postId) ?? savedCard;
   return { query, post, card, isOwner: card?.ownerId === userId, isNotFound };
 }
 

@@ -42,11 +42,15 @@ export function FilterChips({
     item: buildOptions(ItemCategory, (value) => t(`posts.itemCategory.${value}`)),
   };
   const priceRange = formatPriceRange(filters, currency, t);
+  const options = [{ value: undefined, label: t('postList.all') }, ...optionsByCategory[category]];
+  const typeIndex = options.findIndex(({ value }) => value === filters[filterName]);
+  // A saved search can select a chip that is beyond the screen's edge.
+  const visibleChipIndex = typeIndex === 0 && priceRange ? options.length : typeIndex;
   return (
-    <ChipRow key={category}>
+    <ChipRow key={category} scrollFraction={visibleChipIndex / options.length}>
       <ChipGroup<string | undefined>
         label={t(`posts.typeLabel.${category}`)}
-        options={[{ value: undefined, label: t('postList.all') }, ...optionsByCategory[category]]}
+        options={options}
         value={filters[filterName]}
         onChange={(value) => onChange({ [filterName]: value })}
       />

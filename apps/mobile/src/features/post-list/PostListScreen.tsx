@@ -1,12 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { getCityName, getDistrictLabel } from '@/features/cities/cities';
 import { useCity } from '@/features/cities/useCity';
 import { type PostFilters, postFiltersSchema } from '@/features/posts/postFilters';
 import { usePostListQuery } from '@/features/posts/postQueries';
@@ -19,6 +16,7 @@ import { type FilterScope, FilterSheet } from './FilterSheet';
 import { KeywordSearch } from './KeywordSearch';
 import { normalizeFilters } from './normalizeFilters';
 import { PostResults } from './PostResults';
+import { RegionPill } from './RegionPill';
 
 /** One category's list, or the search across categories if the route names none. */
 export function PostListScreen(): ReactElement {
@@ -44,15 +42,7 @@ export function PostListScreen(): ReactElement {
       <ScreenHeader
         title={t(fixedCategory ? `posts.category.${fixedCategory}` : 'postList.searchTitle')}
       >
-        <Pill
-          icon={MapPin}
-          label={
-            district
-              ? getDistrictLabel(city.id, district)
-              : t('postList.wholeCity', { city: getCityName(city) })
-          }
-          onPress={() => setOpenSheetScope('all')}
-        />
+        <RegionPill district={district} onPress={() => setOpenSheetScope('all')} />
       </ScreenHeader>
       <KeywordSearch
         query={q ?? ''}

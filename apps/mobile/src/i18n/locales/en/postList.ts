@@ -1,7 +1,7 @@
 export const postList = {
   searchTitle: 'Search',
   searchPlaceholder: {
-    all: 'Jobs, rooms, things for sale',
+    all: 'Jobs, rooms, items',
     job: 'Search jobs',
     rental: 'Search rentals',
     item: 'Search second-hand',

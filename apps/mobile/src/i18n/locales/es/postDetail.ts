@@ -31,7 +31,7 @@ export const postDetail: typeof en.postDetail = {
     copyHint: 'Mantén pulsado para copiar',
     copied: 'Copiado: {{value}}',
     wechatCopied: 'Copiado: {{value}}. Pégalo en el buscador de WeChat.',
-    notOpened: '¿No se abre? Puedes copiarlo.',
+    notOpened: '¿No se abre? Cópialo.',
     greeting: 'Hola, he visto tu anuncio «{{title}}» en Qiaolin.',
   },
   closed: {

@@ -3,7 +3,7 @@ import type * as en from '../en';
 export const postList: typeof en.postList = {
   searchTitle: 'Buscar',
   searchPlaceholder: {
-    all: 'Empleo, vivienda, objetos',
+    all: '¿Qué buscas?',
     job: 'Buscar empleo',
     rental: 'Buscar alquiler',
     item: 'Buscar objetos',

@@ -16,7 +16,7 @@ export const saved: ChineseMessages<typeof en.saved> = {
     saved: '已收藏',
     removed: '已取消收藏',
     ended: '已失效',
-    limitReached: '最多收藏 {{count}} 条信息，请先到“收藏”里删掉一条。',
+    limitReached: '最多收藏 {{count}} 条信息，请先到“收藏”里删除。',
   },
   searches: {
     title: '保存的搜索',
@@ -30,7 +30,7 @@ export const saved: ChineseMessages<typeof en.saved> = {
     allCategories: '全部信息',
     newCount_other: '新增 {{count}} 条',
     newCountOverflow: '新增 {{count}}+ 条',
-    limitReached: '最多保存 {{count}} 个搜索，请先到“收藏”里删掉一个。',
+    limitReached: '最多保存 {{count}} 个搜索，请先到“收藏”里删除。',
   },
   priceRange: {
     between: '{{min}}–{{max}}',
