@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { buildPost } from '@test/support/factories';
 import { getRequests, mockApi } from '@test/support/mockApi';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { notificationAsync } from 'expo-haptics';
+import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 
 import {
@@ -15,8 +15,6 @@ import {
   renderSignedIn,
   typeText,
 } from './support';
-
-jest.mock('expo-haptics');
 
 async function renderQuestion() {
   const app = await renderEditor();
@@ -51,7 +49,7 @@ describe('a new post', () => {
     ['Any dentist?', 'success'],
     ['Hi', 'error'],
   ])('titled "%s" plays the %s haptic', async (title, expectedHaptic) => {
-    const notify = jest.mocked(notificationAsync);
+    const notify = jest.spyOn(Haptics, 'notificationAsync');
     await renderEditor();
     await typeText('Question', title);
     notify.mockClear();

@@ -5,8 +5,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { clearDraftPhotos } from '@/features/post-editor/draftPhotos';
 
-jest.mock('expo-image-picker', () => require('@test/support/imagePickerMock'));
-
 beforeEach(() => clearDraftPhotos());
 
 /** Answers a write as the server does, with the post that the request describes. */

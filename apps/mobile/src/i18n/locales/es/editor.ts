@@ -86,7 +86,7 @@ export const editor: typeof en.editor = {
     },
   },
   draft: {
-    saved: 'Guardado',
+    saved: 'Borrador',
     restored: 'Sigues con tu borrador',
     kept: 'Guardado como borrador',
     startOver: 'Empezar de cero',
