@@ -10,6 +10,10 @@ test('profile of a guest', async ({ page, t, capture }) => {
   await openApp(page, '/me', { cityId });
   await expect(page.getByText(t('profile.guest.title'))).toBeVisible();
   await capture('profile-guest');
+
+  await page.goto('/settings/contacts');
+  await expect(page.getByText(t('profile.contacts.guestTitle'))).toBeVisible();
+  await capture('profile-contacts-guest');
 });
 
 test('profile and its sheets', async ({ page, server, t, capture }) => {
@@ -36,8 +40,10 @@ test('profile and its sheets', async ({ page, server, t, capture }) => {
     await page.getByRole('button', { name: t('common.close'), exact: true }).click();
   }
 
+  const deletionRow = page.getByRole('button', { name: buttonBySheet.deletion });
   await page.context().setOffline(true);
-  await expect(page.getByRole('button', { name: buttonBySheet.deletion })).toBeDisabled();
+  await expect(deletionRow).toBeDisabled();
+  await deletionRow.evaluate((element) => element.scrollIntoView());
   await capture('profile-offline');
 });
 

@@ -10,7 +10,7 @@ import { spacing } from '@/theme';
 // Keeps a field's message and the button below it above the keyboard.
 const KEYBOARD_OFFSET = 136;
 
-export interface SignInPageProps {
+interface SignInPageProps {
   leadingButton: 'back' | 'close';
   children: ReactNode;
 }

@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '@/components/IconTile';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 
@@ -15,7 +16,9 @@ interface StepHeadingProps {
 export function StepHeading({ icon, title, description }: StepHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
-      <IconTile icon={icon} size={64} />
+      <Card style={styles.tile}>
+        <Icon icon={icon} color="accent" size={28} />
+      </Card>
       <Text role="heading" variant="display" style={styles.title}>
         {title}
       </Text>
@@ -26,5 +29,6 @@ export function StepHeading({ icon, title, description }: StepHeadingProps): Rea
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.sm, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  tile: { alignSelf: 'flex-start', padding: spacing.lg },
   title: { marginTop: spacing.sm },
 });

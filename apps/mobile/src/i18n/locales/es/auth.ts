@@ -9,7 +9,7 @@ export const auth: typeof en.auth = {
     report: 'Entra para denunciar',
     expired: 'Vuelve a entrar',
   },
-  noPassword: 'Sin contraseña: te enviamos un código.',
+  noPassword: 'Sin contraseña, solo un código.',
   sessionExpired: 'Tu sesión caducó. Lo que escribiste sigue ahí.',
   or: 'o',
   continueWithGoogle: 'Continuar con Google',
