@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  narrowBar: { gap: 3 },
+  narrowBar: { gap: spacing.xs },
 });

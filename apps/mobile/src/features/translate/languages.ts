@@ -14,7 +14,7 @@ interface NativeLabels {
 /** Text for the person who speaks each language, whatever the UI language is. */
 export const NATIVE_LABELS: Record<TranslationLanguage, NativeLabels> = {
   zh: { name: '中文', speak: '点一下，说中文', finish: '说完再点一下' },
-  'zh-Hant': { name: '繁體中文', speak: '點一下，說中文', finish: '說完再點一下' },
+  'zh-Hant': { name: '繁體', speak: '點一下，說中文', finish: '說完再點一下' },
   en: { name: 'English', speak: 'Tap to speak English', finish: 'Tap to finish' },
   es: { name: 'Español', speak: 'Toca y habla español', finish: 'Toca para terminar' },
   fr: { name: 'Français', speak: 'Touchez et parlez français', finish: 'Touchez pour finir' },

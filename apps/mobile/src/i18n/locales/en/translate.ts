@@ -8,7 +8,7 @@ export const translate = {
   stop: 'Stop',
   enlarge: 'Enlarge',
   rotate: 'Turn the text around',
-  accuracyNote: 'Machine translation can be wrong. Check doses and amounts.',
+  accuracyNote: 'Machine translation can be wrong. Check numbers.',
   languages: {
     zh: 'Simplified Chinese',
     'zh-Hant': 'Traditional Chinese',
