@@ -8,10 +8,11 @@ from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
 from qiaolin.accounts.sessions import create_session
-from qiaolin.answers.events import publish_answer_created
+from test.answers.api import send_answer
 from test.answers.factories import AnswerFactory
 from test.assistant.fakes import FakeAssistantModel
 from test.assistant.messages import get_post_titles, send_message
+from test.clients import create_client
 from test.factories import HelpFactory, JobFactory, UserFactory
 from test.moderation.helpers import reinstate_member, suspend_member
 
@@ -49,6 +50,11 @@ def hide_author(request, user_client, moderator_client):
     return lambda author: suspend_member(moderator_client, author)
 
 
+@database_sync_to_async
+def send_answer_as(author, post, body):
+    send_answer(create_client(author), post, body)
+
+
 def test_author_disappears(user_client, content, url, hide_author):
     assert AUTHOR_TEXT in user_client.get(url).text
 
@@ -71,9 +77,7 @@ def test_author_disappears_from_assistant_results(monkeypatch, user_client, cont
 @pytest.mark.django_db(transaction=True)
 async def test_author_disappears_from_the_events_of_an_open_socket(user, hide_author):
     post = await database_sync_to_async(HelpFactory)()
-    hidden_answer, visible_answer = await database_sync_to_async(AnswerFactory.create_batch)(
-        2, post=post
-    )
+    author = await database_sync_to_async(UserFactory)()
     token = await database_sync_to_async(create_session)(user=user)
     socket = WebsocketCommunicator(
         application, "/ws", [(b"authorization", f"Bearer {token}".encode())]
@@ -82,13 +86,13 @@ async def test_author_disappears_from_the_events_of_an_open_socket(user, hide_au
     await socket.send_json_to({"type": "subscribe", "postId": str(post.id)})
     await socket.receive_json_from(SOCKET_TIMEOUT_SECONDS)
 
-    await database_sync_to_async(hide_author)(hidden_answer.author)
-    await database_sync_to_async(publish_answer_created)(hidden_answer)
-    await database_sync_to_async(publish_answer_created)(visible_answer)
+    await database_sync_to_async(hide_author)(author)
+    await send_answer_as(author, post, AUTHOR_TEXT)
+    await send_answer_as(post.owner, post, "Visible answer")
 
     first_event = await socket.receive_json_from(SOCKET_TIMEOUT_SECONDS)
     await socket.disconnect(timeout=SOCKET_TIMEOUT_SECONDS)
-    assert first_event["answer"]["id"] == str(visible_answer.id)
+    assert first_event["answer"]["body"] == "Visible answer"
 
 
 def test_suspended_author_disappears_from_the_share_page(client, moderator_client, content):
