@@ -1670,6 +1670,9 @@ components:
           type: string
         draft:
           $ref: '#/components/schemas/AssistantDraft'
+        isRevision:
+          type: boolean
+          description: Whether it replaces the previous draft.
         missingFields:
           type: array
           items:
@@ -1677,6 +1680,7 @@ components:
       required:
       - draft
       - intent
+      - isRevision
       - missingFields
       - text
     DraftPostResponseIntent:

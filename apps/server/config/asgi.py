@@ -5,13 +5,16 @@ ASGI handler would start a thread for each request and switch to it twice for ea
 """
 
 import os
+from typing import cast
 
 from a2wsgi import WSGIMiddleware
 from a2wsgi.asgi_typing import Receive, Scope, Send
+from a2wsgi.wsgi_typing import WSGIApp
 from django.core.wsgi import get_wsgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
-django_application = get_wsgi_application()
+# a2wsgi types the WSGI environment as a TypedDict, and Django as a dict.
+django_application = cast(WSGIApp, get_wsgi_application())
 
 # These modules import models, which the line above has loaded.
 from qiaolin.answers.routing import websocket_application  # noqa: E402

@@ -4,6 +4,7 @@ from rest_framework.test import APIClient
 
 from test.clients import create_client
 from test.factories import UserFactory
+from test.inference.model_stub import serve_model_stub
 
 
 @pytest.fixture(autouse=True)
@@ -24,3 +25,9 @@ def guest_client(db):
 @pytest.fixture
 def user_client(user):
     return create_client(user)
+
+
+@pytest.fixture
+def model_stub(db, settings):
+    with serve_model_stub(settings) as stub:
+        yield stub

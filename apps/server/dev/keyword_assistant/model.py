@@ -27,7 +27,7 @@ class KeywordAssistantModel:
         previous_output = get_previous_output(model_input)
         if is_follow_up(message, previous_output):
             if previous_output["intent"] == Intent.DRAFT_POST:
-                return build_draft(message, previous_output, city)
+                return build_draft(message, previous_output, city) | {"isRevision": True}
             return build_search(message, previous_output)
         if message.category or message.has_cue("search"):
             return build_search(message, {})

@@ -1,15 +1,15 @@
 """Splits a message into known words, amounts, contacts and the remaining words."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable, Iterator
 from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
 from dev.keyword_assistant.vocabulary import VOCABULARY, Cue, TermMatch, find_terms
 from qiaolin.assistant.amounts import AMOUNT_PATTERN, parse_amount
-from qiaolin.assistant.typed_contacts import EMAIL_PATTERN, PHONE_PATTERN
 from qiaolin.cities.catalog import CityRecord
+from qiaolin.common.contact_masking import EMAIL_PATTERN, find_phone_numbers
 from qiaolin.search.normalizer import normalize_text, split_segments
 
 WECHAT_PATTERN = re.compile(
@@ -63,12 +63,13 @@ def parse_message(text: str, city: CityRecord) -> ParsedMessage:
     normalized = normalize_characters(text)
     contacts: dict[str, str] = {}
     contact_spans: list[tuple[int, int]] = []
-    for name, pattern in [
-        ("contactWechat", WECHAT_PATTERN),
-        ("contactEmail", EMAIL_PATTERN),
-        ("contactPhone", PHONE_PATTERN),
-    ]:
-        if contact := pattern.search(normalized):
+    finders_by_name: dict[str, Callable[[str], Iterator[re.Match[str]]]] = {
+        "contactWechat": WECHAT_PATTERN.finditer,
+        "contactEmail": EMAIL_PATTERN.finditer,
+        "contactPhone": find_phone_numbers,
+    }
+    for name, find_contacts in finders_by_name.items():
+        if contact := next(find_contacts(normalized), None):
             contacts[name] = contact[contact.lastindex or 0]
             contact_spans.append(contact.span())
             normalized = mask_spans(normalized, [contact.span()])

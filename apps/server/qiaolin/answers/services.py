@@ -1,6 +1,6 @@
 """Every write holds the post's row lock, which keeps `Post.answer_count` exact."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from uuid import UUID
 
 from django.db import transaction
@@ -68,10 +68,20 @@ def delete_answers_of(*, author: User) -> None:
         *author.answers.values_list("post_id", flat=True),
         *author.posts.values_list("id", flat=True),
     }
-    locked_posts = Post.objects.filter(id__in=post_ids).order_by("id").select_for_update()
-    locked_post_ids = list(locked_posts.values_list("id", flat=True))
+    locked_post_ids = lock_posts(post_ids)
     author.answers.all().delete()
     update_answer_counts(locked_post_ids)
+
+
+@transaction.atomic
+def recount_threads_of(*, author: User) -> None:
+    """Update the counts of the posts that `author` answered, after a change of their status."""
+    update_answer_counts(lock_posts(author.answers.values_list("post_id", flat=True)))
+
+
+def lock_posts(post_ids: Iterable[UUID]) -> list[UUID]:
+    posts = Post.objects.filter(id__in=post_ids).order_by("id").select_for_update()
+    return list(posts.values_list("id", flat=True))
 
 
 @transaction.atomic
@@ -86,6 +96,6 @@ def check_accepts_answers(post: Post) -> None:
 
 
 def update_answer_counts(post_ids: Collection[UUID]) -> None:
-    visible_answers = Answer.objects.filter(post=OuterRef("id"), status=AnswerStatus.VISIBLE)
+    visible_answers = Answer.objects.filter(post=OuterRef("id")).filter_visible_to(None)
     visible_count = visible_answers.values("post").annotate(count=Count("*")).values("count")
     Post.objects.filter(id__in=post_ids).update(answer_count=Coalesce(Subquery(visible_count), 0))

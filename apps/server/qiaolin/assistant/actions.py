@@ -32,6 +32,7 @@ class SearchAction:
 class DraftPostAction:
     # Unsaved, and without an owner or default contacts.
     draft: Post
+    is_revision: bool
 
 
 @dataclass(frozen=True)
@@ -97,7 +98,8 @@ def validate_action(output: ModelOutput, model_input: ModelInput) -> Action:
         case Intent.SEARCH:
             return SearchAction(validate_search(output, model_input.city))
         case Intent.DRAFT_POST:
-            return DraftPostAction(validate_draft(output, model_input))
+            draft = validate_draft(output, model_input)
+            return DraftPostAction(draft, is_revision=output.get("isRevision") is True)
         case Intent.LIST_MINE:
             return ListMineAction()
         case Intent.CLOSE_POST:

@@ -3,8 +3,8 @@
 import re
 from decimal import Decimal
 
+from qiaolin.common.numerals import parse_numeral
 from qiaolin.search.normalizer import normalize_text
-from qiaolin.translation.numerals import parse_numeral
 
 HAN_DIGIT = "[一二两三四五六七八九]"
 NUMBER = r"(?<!\d)(?:[1-9]\d{0,2}(?:[.,]\d{3})+|(?<![a-z])[1-9] \d{3}|\d+)(?:[.,]\d\d?)?(?!\d)"

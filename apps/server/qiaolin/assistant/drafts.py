@@ -18,8 +18,6 @@ from qiaolin.posts.input_serializers import PostCreateSerializer
 from qiaolin.posts.models import Post
 from qiaolin.posts.validation import apply_detail_defaults, find_field_errors, has_contact
 
-AMOUNT_FIELDS = ("pay_amount", "rent", "price")
-
 
 def validate_draft(output: ModelOutput, model_input: ModelInput) -> Post:
     """Return the draft that `output` states, without any price or contact that it invented."""
@@ -30,7 +28,7 @@ def validate_draft(output: ModelOutput, model_input: ModelInput) -> Post:
     draft = Post(**validate_input(PostCreateSerializer, body))
 
     stated_amounts = find_stated_amounts(model_input)
-    for name in AMOUNT_FIELDS:
+    for name in rules.AMOUNT_FIELDS:
         if getattr(draft, name) not in stated_amounts:
             setattr(draft, name, None)
     apply_detail_defaults(draft)
@@ -58,7 +56,7 @@ def truncate_title(title: str) -> str:
 
 def find_stated_amounts(model_input: ModelInput) -> set[Decimal]:
     """Return the amounts in the user's messages and in the earlier drafts."""
-    names = [to_camel_case(name) for name in AMOUNT_FIELDS]
+    names = [to_camel_case(name) for name in rules.AMOUNT_FIELDS]
     return find_amounts(model_input.user_text) | {
         turn.output[name] for turn in model_input.history for name in names if name in turn.output
     }

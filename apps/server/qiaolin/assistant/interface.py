@@ -7,7 +7,6 @@ from uuid import UUID
 from django.conf import settings
 from django.utils.module_loading import import_string
 
-from qiaolin.assistant.choices import Role
 from qiaolin.cities.catalog import CityRecord
 
 # One flat object with the camelCase properties of `output_schema`. It is untrusted.
@@ -31,12 +30,8 @@ class ModelInput:
     language: str
     city: CityRecord
     own_titles_by_id: dict[UUID, str]
-
-    @property
-    def user_text(self) -> str:
-        """All that the user wrote in `history` and `message`, one message per line."""
-        earlier_messages = [turn.text for turn in self.history if turn.role == Role.USER]
-        return "\n".join([*earlier_messages, self.message])
+    # All that the user wrote, including what `history` cuts off. Output is checked against it.
+    user_text: str
 
 
 class AssistantModel(Protocol):

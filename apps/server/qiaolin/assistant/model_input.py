@@ -10,6 +10,8 @@ from qiaolin.cities.catalog import CityRecord, get_city
 from qiaolin.common.casing import to_camel_case
 
 MAX_TURN_COUNT = 8
+# A contact or an amount counts as typed by the user for this many turns.
+MAX_CHECKED_TURN_COUNT = 24
 # One long message must not overflow the model's context in every later request.
 MAX_TURN_LENGTH = 500
 
@@ -21,13 +23,18 @@ def build_model_input(*, request: dict[str, Any], own_titles_by_id: dict[UUID, s
         entry | {"text": entry["text"][:MAX_TURN_LENGTH]}
         for entry in request["history"][-MAX_TURN_COUNT:]
     ]
-    user_text = "\n".join(entry["text"] for entry in entries if entry["role"] == Role.USER)
+    user_text = "\n".join(
+        entry["text"]
+        for entry in request["history"][-MAX_CHECKED_TURN_COUNT:]
+        if entry["role"] == Role.USER
+    )
     return ModelInput(
         message=request["message"],
         history=[
             Turn(entry["role"], entry["text"], rebuild_output(entry, city, user_text))
             for entry in entries
         ],
+        user_text=f"{user_text}\n{request['message']}",
         language=request["language"],
         city=city,
         own_titles_by_id={

@@ -26,6 +26,7 @@ def build_output_properties(city: CityRecord) -> dict[str, object]:
     district_names = [district.name for district in city.districts]
     return {
         "intent": {"enum": Intent.values},
+        "isRevision": {"type": "boolean"},
         "category": {"enum": choices.Category.values},
         "listingType": {"enum": choices.ListingType.values},
         "jobType": {"enum": choices.JobType.values},

@@ -57,6 +57,7 @@ class DraftPostResponseSerializer(CamelCaseSerializer):
     intent = serializers.ChoiceField([Intent.DRAFT_POST.value])
     text = serializers.CharField()
     draft = AssistantDraftSerializer()
+    is_revision = serializers.BooleanField(help_text="Whether it replaces the previous draft.")
     missing_fields = serializers.ListField(child=serializers.ChoiceField(MissingField.choices))
 
 

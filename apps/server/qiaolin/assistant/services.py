@@ -41,8 +41,8 @@ def answer_message(*, user: User, request: dict[str, Any]) -> dict[str, Any]:
     match action:
         case actions.SearchAction(filters):
             return answer_search(filters, user, language)
-        case actions.DraftPostAction(draft):
-            return answer_draft(draft, user, language)
+        case actions.DraftPostAction(draft, is_revision):
+            return answer_draft(draft, user, language) | {"is_revision": is_revision}
         case actions.ListMineAction():
             return answer_own_posts(own_posts, texts.OWN_POSTS, language)
         case actions.ClosePostAction(post_id):

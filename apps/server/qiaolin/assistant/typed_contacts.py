@@ -3,6 +3,7 @@
 import re
 
 from qiaolin.assistant.interface import ModelOutput
+from qiaolin.common.contact_masking import replace_contacts
 from qiaolin.common.contacts import E164_PATTERN
 from qiaolin.search.normalizer import normalize_text
 
@@ -12,9 +13,6 @@ FREE_TEXT_PROPERTIES = ("title", "body")
 
 MAX_CALLING_CODE_LENGTH = 3
 DIGIT_SEPARATORS = r"[ ().-]{0,3}"
-EMAIL_PATTERN = re.compile(r"[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+", re.ASCII)
-# With separators, a number needs nine digits, because a date or a pay range has eight.
-PHONE_PATTERN = re.compile(rf"[+(]?\d(?:{DIGIT_SEPARATORS}\d){{8,14}}|\d{{8}}")
 
 
 def remove_untyped_contacts(output: ModelOutput, user_text: str) -> ModelOutput:
@@ -48,13 +46,13 @@ def contains_identifier(text: str, identifier: str) -> bool:
 
 
 def redact_untyped_contacts(text: str, user_text: str) -> str:
-    """Remove from `text` the phone numbers and e-mail addresses that `user_text` lacks."""
+    """Remove from `text` the contacts that `user_text` lacks."""
     compact_user_text = remove_punctuation(user_text)
 
-    def replace_contact(match: re.Match[str]) -> str:
-        return match[0] if remove_punctuation(match[0]) in compact_user_text else ""
+    def get_replacement(contact: str) -> str:
+        return contact if remove_punctuation(contact) in compact_user_text else ""
 
-    return PHONE_PATTERN.sub(replace_contact, EMAIL_PATTERN.sub(replace_contact, text)).strip()
+    return replace_contacts(text, get_replacement).strip()
 
 
 def remove_punctuation(text: str) -> str:

@@ -1,11 +1,13 @@
 """Converts every exception that a view may raise to the API's single error shape."""
 
 import logging
+from collections.abc import Callable
+from functools import wraps
 from typing import Any
 
 from django.core.exceptions import ObjectDoesNotExist, RequestDataTooBig
 from django.db import InterfaceError, OperationalError
-from django.http import Http404, JsonResponse
+from django.http import Http404, HttpResponse, JsonResponse
 from rest_framework import exceptions
 
 from qiaolin.common.casing import to_camel_case
@@ -19,6 +21,21 @@ def handle_exception(exception: Exception, _context: dict[str, Any]) -> JsonResp
     """Return the error response, or None for an unexpected exception, which Django logs."""
     error = convert_exception(exception)
     return build_error_response(error) if error else None
+
+
+def respond_to_api_errors(view: Callable[..., HttpResponse]) -> Callable[..., HttpResponse]:
+    """Give a plain Django view the error responses that a DRF view has."""
+
+    @wraps(view)
+    def call_view(*args: Any, **kwargs: Any) -> HttpResponse:
+        try:
+            return view(*args, **kwargs)
+        except Exception as exception:
+            if error := convert_exception(exception):
+                return build_error_response(error)
+            raise
+
+    return call_view
 
 
 def build_error_response(error: ApiError) -> JsonResponse:

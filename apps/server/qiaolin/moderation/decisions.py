@@ -6,7 +6,7 @@ from django.utils import timezone
 from qiaolin.accounts.locks import lock_user
 from qiaolin.accounts.models import User, UserStatus
 from qiaolin.answers.models import AnswerStatus
-from qiaolin.answers.services import set_answer_status
+from qiaolin.answers.services import recount_threads_of, set_answer_status
 from qiaolin.moderation.models import Action, ActionType, Case, CaseStatus
 from qiaolin.posts.choices import PostStatus, ReviewOutcome
 from qiaolin.posts.models import Post
@@ -47,6 +47,7 @@ def uphold_case(*, case: Case, reason: str, moderator: User) -> None:
 def suspend_member(*, member: User, moderator: User) -> None:
     active_member = User.objects.filter(id=member.id, status=UserStatus.ACTIVE)
     if active_member.update(status=UserStatus.SUSPENDED):
+        recount_threads_of(author=member)
         Action.objects.create(type=ActionType.SUSPEND, moderator=moderator, member=member)
 
 
@@ -54,6 +55,7 @@ def suspend_member(*, member: User, moderator: User) -> None:
 def reinstate_member(*, member: User, moderator: User) -> None:
     suspended_member = User.objects.filter(id=member.id, status=UserStatus.SUSPENDED)
     if suspended_member.update(status=UserStatus.ACTIVE):
+        recount_threads_of(author=member)
         Action.objects.create(type=ActionType.REINSTATE, moderator=moderator, member=member)
 
 

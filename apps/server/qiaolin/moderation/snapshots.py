@@ -40,8 +40,7 @@ def take_snapshot(content: Post | Answer) -> Snapshot:
 
 
 def format_price(post: Post) -> str | None:
+    if post.amount is None:
+        return None
     unit = post.pay_unit or post.rent_unit
-    for amount in (post.pay_amount, post.rent, post.price):
-        if amount is not None:
-            return f"{amount:,.2f} {post.currency}" + (f" per {unit}" if unit else "")
-    return None
+    return f"{post.amount:,.2f} {post.currency}" + (f" per {unit}" if unit else "")

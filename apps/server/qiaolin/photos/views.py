@@ -8,8 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from qiaolin.accounts.authentication import get_user
-from qiaolin.common.errors import ApiError
-from qiaolin.common.exception_handler import build_error_response
+from qiaolin.common.exception_handler import respond_to_api_errors
 from qiaolin.common.serializers import validate_input
 from qiaolin.photos import services, storage
 from qiaolin.photos.serializers import PhotoSerializer, PhotoUploadSerializer
@@ -31,9 +30,7 @@ class PhotoUploadView(APIView):
 
 
 @require_safe
+@respond_to_api_errors
 def serve_photo(request: HttpRequest, key: str) -> HttpResponse:
-    try:
-        content = storage.read_object(key)
-    except ApiError as error:
-        return build_error_response(error)
+    content = storage.read_object(key)
     return HttpResponse(content, "image/jpeg", headers={"Cache-Control": PHOTO_CACHE_CONTROL})

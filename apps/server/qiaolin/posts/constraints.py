@@ -31,7 +31,7 @@ def build_post_constraints() -> list[BaseConstraint]:
         "email_format": Q(contact_email__regex=r"^.+@.+$"),
         "pay_has_unit": Q(pay_amount__isnull=True) | Q(pay_unit__isnull=False),
     }
-    for name in ("pay_amount", "rent", "price"):
+    for name in rules.AMOUNT_FIELDS:
         conditions[f"{name}_range"] = Q(**{f"{name}__range": (0, rules.MAX_AMOUNT)})
     for name, field_choices in CHOICES_BY_FIELD.items():
         conditions[f"{name}_choice"] = Q(**{f"{name}__in": field_choices.values})

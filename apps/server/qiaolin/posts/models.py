@@ -1,4 +1,5 @@
 import uuid
+from decimal import Decimal
 from typing import Self
 
 from django.contrib.postgres.fields import ArrayField
@@ -39,8 +40,11 @@ class PostQuerySet(models.QuerySet["Post"]):
         return self.filter(is_public | Q(owner=viewer) if viewer else is_public)
 
     def select_cards(self) -> Self:
-        """Order by newest first, and skip the large columns that a card does not show."""
-        return self.defer("body", "search_text", "search_tokens").order_by("-created_at", "-id")
+        """Order by newest first, and skip the columns that a card does not show."""
+        return self.defer(
+            *("body", "search_text", "search_tokens", "updated_at", "idempotency_key"),
+            *("report_count", "subtype", *rules.CONTACT_FIELDS),
+        ).order_by("-created_at", "-id")
 
 
 class Post(models.Model):
@@ -117,7 +121,6 @@ class Post(models.Model):
                 fields=["city", "category", "-created_at", "-id"],
                 condition=HAS_ACTIVE_STATUS,
             ),
-            models.Index(name="post_expiry", fields=["expires_at"], condition=HAS_ACTIVE_STATUS),
             # With fastupdate, the insert that flushes the pending list stalls for about 1 s.
             GinIndex(
                 name="post_search",
@@ -136,6 +139,12 @@ class Post(models.Model):
         if self.status == PostStatus.ACTIVE and self.expires_at <= timezone.now():
             return PostStatus.CLOSED
         return self.status
+
+    @property
+    def amount(self) -> Decimal | None:
+        """The pay, rent or price."""
+        amounts = (self.pay_amount, self.rent, self.price)
+        return next((amount for amount in amounts if amount is not None), None)
 
     @property
     def is_active(self) -> bool:

@@ -12,6 +12,7 @@ MAX_AMOUNT = 1_000_000
 MAX_BEDROOM_COUNT = 20
 POST_LIFETIME = timedelta(days=30)
 
+AMOUNT_FIELDS = ("pay_amount", "rent", "price")
 CONTACT_FIELDS = ("contact_phone", "contact_whatsapp", "contact_wechat", "contact_email")
 
 REQUIRED_DETAIL_FIELDS: dict[str, tuple[str, ...]] = {

@@ -93,6 +93,7 @@ def delete_post(*, post: Post) -> None:
 
 
 def close_expired_posts() -> None:
+    # expires_at has no index: the planner would prefer it to the city indexes in every search.
     expired = Post.objects.filter(status=PostStatus.ACTIVE, expires_at__lte=timezone.now())
     expired.update(status=PostStatus.CLOSED)
 

@@ -9,13 +9,13 @@ from django.templatetags.static import static
 from django.utils.text import Truncator
 
 from qiaolin.cities.catalog import get_city
+from qiaolin.common.contact_masking import mask_contacts
 from qiaolin.common.languages import UiLanguage
 from qiaolin.photos.keys import get_photo_url
 from qiaolin.posts import labels
 from qiaolin.posts.choices import Category
 from qiaolin.posts.labels import Label
 from qiaolin.posts.models import Post
-from qiaolin.public_pages.contact_masking import mask_contacts
 
 MAX_DESCRIPTION_LENGTH = 120
 # A link travels between countries, so every other currency shows its ISO code.
@@ -63,9 +63,8 @@ def build_post_preview(post: Post, language: UiLanguage) -> PostPreview:
 def format_price(post: Post, language: UiLanguage) -> str:
     if post.price == 0:
         return labels.FREE_LABEL.get_text(language)
-    for amount in (post.pay_amount, post.rent, post.price):
-        if amount is not None:
-            return format_money(amount, post.currency, language)
+    if post.amount is not None:
+        return format_money(post.amount, post.currency, language)
     return labels.NEGOTIABLE_LABEL.get_text(language) if post.category == Category.JOB else ""
 
 

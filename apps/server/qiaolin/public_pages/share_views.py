@@ -5,6 +5,7 @@ from django.shortcuts import render
 from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_safe
 
+from qiaolin.common.exception_handler import respond_to_api_errors
 from qiaolin.posts.models import Post
 from qiaolin.public_pages.languages import get_page_language
 from qiaolin.public_pages.post_previews import build_post_preview
@@ -15,6 +16,7 @@ APP_URL = "qiaolin://"
 
 @require_safe
 @never_cache
+@respond_to_api_errors
 def render_shared_post(request: HttpRequest, post_id: str) -> HttpResponse:
     """Render an active post. Every other `post_id` gets one and the same 404 page."""
     language = get_page_language(request)

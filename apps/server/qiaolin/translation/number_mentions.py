@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Literal
 
+from qiaolin.common.numerals import GROUPED_INTEGER, HAN_DIGITS, SCALES, parse_numeral
 from qiaolin.translation.languages import TranslationLanguage
 from qiaolin.translation.number_words import (
     DOSE_UNITS,
@@ -13,7 +14,6 @@ from qiaolin.translation.number_words import (
     SCALE_WORDS,
     WORD_VALUES_BY_LANGUAGE,
 )
-from qiaolin.translation.numerals import GROUPED_INTEGER, HAN_DIGITS, SCALES, parse_numeral
 
 Unit = Literal["dose", "frequency"]
 

@@ -20,11 +20,11 @@ class Transcriber(Protocol):
         """Return the words in 16 kHz mono `wav` ("" for none), or raise InferenceError."""
 
 
-def get_translator() -> Translator:
+def create_translator() -> Translator:
     translator: Translator = import_string(settings.TRANSLATOR_BACKEND)()
     return translator
 
 
-def get_transcriber() -> Transcriber:
+def create_transcriber() -> Transcriber:
     transcriber: Transcriber = import_string(settings.TRANSCRIBER_BACKEND)()
     return transcriber

@@ -10,7 +10,7 @@ from qiaolin.common.errors import ApiError, ErrorCode
 from qiaolin.inference.errors import InferenceError
 from qiaolin.translation import audio
 from qiaolin.translation.languages import TranslationLanguage, convert_script
-from qiaolin.translation.providers import get_transcriber, get_translator
+from qiaolin.translation.providers import create_transcriber, create_translator
 
 logger = logging.getLogger(__name__)
 
@@ -27,7 +27,7 @@ def translate_text(*, text: str, source: TranslationLanguage, target: Translatio
     """Translate `text`. Within one language, or between the Chinese scripts, no model is called."""
     if source.iso_code != target.iso_code:
         with convert_inference_error():
-            text = get_translator().translate_text(text=text, source=source, target=target)
+            text = create_translator().translate_text(text=text, source=source, target=target)
     return convert_script(text, target)
 
 
@@ -46,7 +46,7 @@ def transcribe_clip(*, clip: bytes, language: TranslationLanguage) -> str:
     if audio.is_silent(pcm):
         raise ApiError(ErrorCode.SPEECH_NOT_DETECTED, "audio is silent.")
     with convert_inference_error():
-        transcript = get_transcriber().transcribe_speech(
+        transcript = create_transcriber().transcribe_speech(
             wav=audio.encode_wav(pcm), language=language
         )
         # No one says this much in a minute; the model is repeating itself.

@@ -161,3 +161,23 @@ def test_the_model_cannot_set_the_city_or_the_photos(request_draft):
 )
 def test_a_draft_that_breaks_a_post_rule_is_a_model_failure(request_draft, output):
     assert get_error(request_draft(**output)) == (503, "assistant_unavailable")
+
+
+def test_a_follow_up_keeps_a_phone_from_the_end_of_a_long_message(request_draft):
+    message = f"{ROOM_MESSAGE}{' sunny' * 100} 718-555-0188"
+    history = build_history(message, request_draft(message, contactPhone="+17185550188"))
+
+    response = request_draft("make it 950", history, rent=950, contactPhone="+17185550188")
+
+    assert response.json()["draft"]["contactPhone"] == "+17185550188"
+
+
+@pytest.mark.parametrize(("output", "expected"), [({}, False), ({"isRevision": True}, True)])
+def test_the_response_says_whether_the_draft_is_a_revision(request_draft, output, expected):
+    assert request_draft(**output).json()["isRevision"] is expected
+
+
+def test_an_invented_wechat_id_is_removed_from_the_body(request_draft):
+    draft = request_draft(body="有意加微信 abc12345").json()["draft"]
+
+    assert "abc12345" not in draft["body"]

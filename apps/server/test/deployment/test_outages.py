@@ -1,5 +1,9 @@
 """Each outage cuts a real connection. No server process restarts between these tests."""
 
+from uuid import UUID
+
+import pytest
+
 from dev.processes import wait_until
 from qiaolin.posts.models import Post
 from test.clients import get_error
@@ -25,9 +29,10 @@ def test_database_outage_refuses_a_post_and_recovers(
     assert (retry.status_code, Post.objects.count()) == (201, 1)
 
 
-def test_database_outage_fails_every_health_check(first_server, second_server, database_proxy):
+@pytest.mark.parametrize("path", ["/health", f"/p/{UUID(int=1)}"])
+def test_database_outage_answers_503(first_server, second_server, database_proxy, path):
     with database_proxy.simulate_outage():
-        statuses = [first_server.get("/health").status_code for _ in range(2)]
+        statuses = [first_server.get(path).status_code for _ in range(2)]
     wait_for_database(first_server, second_server)
 
     assert statuses == [503, 503]

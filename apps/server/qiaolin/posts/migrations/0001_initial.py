@@ -248,11 +248,6 @@ class Migration(migrations.Migration):
                         fields=["city", "category", "-created_at", "-id"],
                         name="post_city_category_newest",
                     ),
-                    models.Index(
-                        condition=models.Q(("status", "active")),
-                        fields=["expires_at"],
-                        name="post_expiry",
-                    ),
                     django.contrib.postgres.indexes.GinIndex(
                         condition=models.Q(("status", "active")),
                         fastupdate=False,

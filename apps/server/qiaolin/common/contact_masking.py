@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Callable, Iterator
 
 MASK = "•••••"
 
@@ -40,11 +41,19 @@ MESSENGER_ID_PATTERN = re.compile(
 
 def mask_contacts(text: str, *, wechat_id: str | None) -> str:
     """Replace phone numbers, e-mail addresses, links, labelled IDs and `wechat_id` with MASK."""
+    return replace_contacts(text, lambda _contact: MASK, wechat_id=wechat_id)
+
+
+def replace_contacts(
+    text: str, get_replacement: Callable[[str], str], *, wechat_id: str | None = None
+) -> str:
     pieces = []
     position = 0
-    for start, end in sorted(find_contact_spans(fold_text(text), wechat_id)):
+    spans = find_contact_spans(fold_text(text), wechat_id)
+    # Of two spans with one start, the longer is the whole contact.
+    for start, end in sorted(spans, key=lambda span: (span[0], -span[1])):
         if start >= position:
-            pieces += [text[position:start], MASK]
+            pieces += [text[position:start], get_replacement(text[start:end])]
         position = max(position, end)
     return "".join([*pieces, text[position:]])
 
@@ -56,12 +65,16 @@ def fold_text(text: str) -> str:
     )
 
 
+def find_phone_numbers(text: str) -> Iterator[re.Match[str]]:
+    candidates = PHONE_PATTERN.finditer(text)
+    return (match for match in candidates if not NOT_A_PHONE_PATTERN.fullmatch(match[0]))
+
+
 def find_contact_spans(text: str, wechat_id: str | None) -> list[tuple[int, int]]:
-    matches = [*EMAIL_PATTERN.finditer(text), *LINK_PATTERN.finditer(text)]
-    matches += [
-        match
-        for match in PHONE_PATTERN.finditer(text)
-        if not NOT_A_PHONE_PATTERN.fullmatch(match.group())
+    matches = [
+        *EMAIL_PATTERN.finditer(text),
+        *LINK_PATTERN.finditer(text),
+        *find_phone_numbers(text),
     ]
     if wechat_id:
         matches += re.finditer(re.escape(wechat_id), text, re.IGNORECASE)

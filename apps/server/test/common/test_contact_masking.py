@@ -1,6 +1,6 @@
 import pytest
 
-from qiaolin.public_pages.contact_masking import MASK, mask_contacts
+from qiaolin.common.contact_masking import MASK, mask_contacts
 
 
 @pytest.mark.parametrize(
