@@ -21,7 +21,7 @@ async function openTranslate(page, server, { pair, acceptedVersion = 1 }) {
     cityId: 'au-melbourne',
     // Guests share one rate limit.
     login: await server.createLogin(),
-    stores: { consent: { acceptedVersion }, translatePreferences: { pair } },
+    stores: { 'private.consent': { acceptedVersion }, translatePreferences: { pair } },
   });
 }
 

@@ -7,7 +7,11 @@ export const ASSISTANT_URL = `${API_URL}/assistant`;
 
 /** Opens `url` for a user who has consented to model processing. */
 export function openAssistant(page: Page, { login, cityId, url = '/assistant' }) {
-  return openApp(page, url, { login, cityId, stores: { consent: { acceptedVersion: 1 } } });
+  return openApp(page, url, {
+    login,
+    cityId,
+    stores: { 'private.consent': { acceptedVersion: 1 } },
+  });
 }
 
 export async function submitMessage(page: Page, text: string, sendLabel = 'Send') {

@@ -7,6 +7,7 @@ import { radius, sizes, spacing, type Tone, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -26,10 +27,10 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }, style]}
     >
       <Icon icon={icon} color={tone} />

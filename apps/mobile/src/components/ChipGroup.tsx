@@ -6,15 +6,24 @@ import { spacing } from '@/theme';
 import { Chip } from './Chip';
 import type { SelectionProps } from './options';
 
-/** Radio chips that wrap, or that form one row inside a horizontal ScrollView. */
+interface ChipGroupProps<Value> extends SelectionProps<Value> {
+  /** For a group inside a horizontal ScrollView. */
+  isSingleLine?: boolean;
+}
+
 export function ChipGroup<Value>({
   label,
   options,
   value,
   onChange,
-}: SelectionProps<Value>): ReactElement {
+  isSingleLine,
+}: ChipGroupProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, !isSingleLine && styles.wrapping]}
+    >
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -29,5 +38,6 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  group: { flexDirection: 'row', columnGap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label?: string;
@@ -17,6 +18,7 @@ export interface FieldProps {
 
 /** Puts a label above a control, and its error or hint below. */
 export function Field({ label, error, hint, labelAccessory, children }: FieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {label !== undefined && (

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,15 +11,15 @@ import { QueryFallback } from './QueryFallback';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { showErrorToast } from './toast';
+import { VirtualList, type VirtualListProps } from './VirtualList';
 
-interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+interface PagedListProps<Item> extends Omit<VirtualListProps<Item>, 'data'> {
   /** An infinite query that selects its items with `flattenPages`. */
   query: UseInfiniteQueryResult<Item[]>;
   skeleton: ReactElement;
   emptyState: ReactElement;
   /** Shows only the first items, and loads no further page. */
   maxItemCount?: number;
-  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A list that pulls to refresh, loads the next page ahead and marks its end. */
@@ -49,13 +48,12 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={isPaging ? query.data : query.data?.slice(0, maxItemCount)}
       keyExtractor={getItemId}
       scrollEnabled={!query.isLoading}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing && isOnline}
       onRefresh={refreshList}
       onEndReached={loadNextPage}

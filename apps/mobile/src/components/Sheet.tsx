@@ -27,6 +27,8 @@ export interface SheetProps {
   description?: string;
   /** Called for the close button, the backdrop, a downward drag and Android's back button. */
   onClose: () => void;
+  /** The moment to focus a field: Android shows no keyboard for `autoFocus` inside a modal. */
+  onShow?: () => void;
   children?: ReactNode;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
@@ -37,7 +39,14 @@ export interface SheetProps {
  * It covers toasts, so show its errors in a Banner. iOS presents one modal at a time, so a flow of
  * several steps changes the content of one Sheet.
  */
-export function Sheet({ title, description, onClose, children, footer }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  description,
+  onClose,
+  onShow,
+  children,
+  footer,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isScreenFocused = useIsFocused();
@@ -66,6 +75,7 @@ export function Sheet({ title, description, onClose, children, footer }: SheetPr
       aria-label={title}
       visible={isScreenFocused}
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <GestureHandlerRootView style={styles.root}>
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}>

@@ -2,3 +2,8 @@
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
+
+/** Returns the text as it is sent. Pasted text can hold an invisible NUL, which the API refuses. */
+export function cleanText(text: string): string {
+  return text.replaceAll('\0', '').trim();
+}

@@ -2,7 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const fontAssets = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
@@ -13,7 +13,8 @@ export const fonts = {
   regular: { fontFamily: 'Inter_400Regular', fontWeight: '400' },
   medium: { fontFamily: 'Inter_500Medium', fontWeight: '500' },
   semibold: { fontFamily: 'Inter_600SemiBold', fontWeight: '600' },
-  bold: { fontFamily: 'Inter_700Bold', fontWeight: '700' },
+  // expo-font registers only the normal style on Android, where 700 would select the system font.
+  bold: { fontFamily: 'Inter_700Bold', fontWeight: Platform.OS === 'android' ? '600' : '700' },
 } satisfies Record<string, TextStyle>;
 
 export const typography = {

@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n';
 import { formatMoney } from '@/i18n/amounts';
 import { formatAge, parseIsoDate, toIsoDate } from '@/i18n/dates';
-import { countCharacters } from '@/i18n/text';
+import { cleanText, countCharacters } from '@/i18n/text';
 
 test.each([
   ['zh', 1, '1 条回答'],
@@ -46,4 +46,8 @@ test('a calendar date survives parsing and formatting', () => {
 
 test('an emoji counts as one character', () => {
   expect(countCharacters('🉑租')).toBe(2);
+});
+
+test('a pasted NUL and surrounding spaces are removed', () => {
+  expect(cleanText(' 单间\0出租\n')).toBe('单间出租');
 });

@@ -33,7 +33,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-audio', () => require('./audioMock'));
 jest.mock('expo-image-picker', () => require('./imagePickerMock'));
 // FlashList renders no item until it has measured a native layout.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: require('react-native').FlatList,
+  useFlashListContext: jest.fn(),
+}));
 
 configure({ asyncUtilTimeout: 5000 });
 

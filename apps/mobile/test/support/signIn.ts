@@ -11,10 +11,6 @@ export function mockSignIn(account) {
   mockApi.onGet('/account').reply(200, account);
 }
 
-export async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function fillField(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

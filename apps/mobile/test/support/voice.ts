@@ -1,5 +1,5 @@
 import { getRequests, mockApi } from '@test/support/mockApi';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { grantModelConsent } from '@/features/consent/consentStore';
@@ -33,14 +33,6 @@ export function setUpVoice() {
 
 export async function changeAppState(state) {
   await act(async () => appStateListeners.forEach((listener) => listener(state)));
-}
-
-export async function advanceTime(milliseconds) {
-  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
-}
-
-export async function pressButton(name) {
-  await fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 export function getSpeechRequests() {

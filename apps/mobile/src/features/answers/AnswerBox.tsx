@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { requireSignIn } from '@/features/auth/signInGate';
 import { VoiceComposer } from '@/features/voice/VoiceComposer';
-import { countCharacters } from '@/i18n/text';
+import { cleanText, countCharacters } from '@/i18n/text';
 
 import { addCachedAnswer, invalidateAnswerCount } from './answerCache';
 import { type AnswerDraft, clearSentText, saveAnswerDraft, useAnswerDraft } from './answerDrafts';
@@ -31,14 +31,14 @@ export function AnswerBox({ postId, placeholder, onSent }: AnswerBoxProps): Reac
   const isOnline = useIsOnline();
   const draft = useAnswerDraft(postId);
   const text = draft?.text ?? '';
-  const length = countCharacters(text.trim());
+  const length = countCharacters(cleanText(text));
   const canSend = isOnline && length > 0 && length <= MAX_ANSWER_LENGTH;
 
   const mutation = useMutation({
     mutationFn: (sentDraft: AnswerDraft) =>
       createAnswer(
         postId,
-        { body: sentDraft.text.trim() },
+        { body: cleanText(sentDraft.text) },
         { 'Idempotency-Key': sentDraft.idempotencyKey }
       ),
     onSuccess: (answer, sentDraft) => {

@@ -37,7 +37,6 @@ export function AnswerThread({ post, header }: AnswerThreadProps): ReactElement 
 
   return (
     <KeyboardAvoidingView
-      automaticOffset
       behavior="padding"
       // The keyboard covers the home indicator, so it may overlap that padding.
       keyboardVerticalOffset={spacing.sm - paddingBottom}

@@ -28,7 +28,6 @@ export function AssistantScreen(): ReactElement {
         {!isEmpty && <ClearConversationButton />}
       </ScreenHeader>
       <KeyboardAvoidingView
-        automaticOffset
         behavior="padding"
         // The keyboard covers the home indicator, so it may overlap that padding.
         keyboardVerticalOffset={spacing.sm - paddingBottom}

@@ -4,9 +4,10 @@ import { Keyboard } from 'react-native';
 import * as z from 'zod';
 
 import { useIsOnline } from '@/api/connectivity';
+import { OfflineHint } from '@/components/OfflineHint';
 import { Text } from '@/components/Text';
 import { VoiceComposer } from '@/features/voice/VoiceComposer';
-import { countCharacters } from '@/i18n/text';
+import { cleanText, countCharacters } from '@/i18n/text';
 import { createPersistedStore } from '@/storage/persistedStore';
 
 const MAX_MESSAGE_LENGTH = 2000;
@@ -39,21 +40,17 @@ export function MessageComposer({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { text } = useUnsentTextStore();
-  const excessLength = countCharacters(text.trim()) - MAX_MESSAGE_LENGTH;
+  const excessLength = countCharacters(cleanText(text)) - MAX_MESSAGE_LENGTH;
 
   async function sendText(): Promise<void> {
     // Most replies carry cards, which need the space that the keyboard takes.
     Keyboard.dismiss();
-    if (await onSend(text.trim())) setUnsentText('');
+    if (await onSend(cleanText(text))) setUnsentText('');
   }
 
   return (
     <>
-      {!isOnline && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('errors.offline')}
-        </Text>
-      )}
+      <OfflineHint />
       {excessLength > 0 && (
         <Text role="alert" variant="caption" color="danger" align="center">
           {t('assistant.tooLong', { count: excessLength })}

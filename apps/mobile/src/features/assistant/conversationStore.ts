@@ -1,10 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
 
-import type { AssistantDraft } from '@/api/generated/endpoints.schemas';
 import { useSessionStore, useUserId } from '@/features/auth/sessionStore';
-import { buildStoredListSchema } from '@/features/saved-items/storedSchemas';
 import { createPersistedStore } from '@/storage/persistedStore';
+import { buildStoredListSchema } from '@/storage/storedListSchema';
 
 import { type Message, messageSchema } from './messageSchema';
 
@@ -47,26 +46,24 @@ export function getMessages(): Message[] {
 
 export function appendMessage(content: Omit<Message, 'id' | 'createdAt'>): Message {
   const message = { ...content, id: randomUUID(), createdAt: new Date().toISOString() };
-  const { attachment } = message;
-  const earlierMessages =
-    attachment?.intent === 'draftPost'
-      ? getMessages().map((earlierMessage) => supersedeDraft(earlierMessage, attachment.draft))
-      : getMessages();
   useConversationStore.setState({
     ownerId: getUserId(),
-    messages: [...earlierMessages, message].slice(-MAX_MESSAGE_COUNT),
+    messages: [...getMessages(), message].slice(-MAX_MESSAGE_COUNT),
   });
   return message;
 }
 
-/** Marks the draft of `message` if `revision` has the same category and title. */
-function supersedeDraft(message: Message, revision: AssistantDraft): Message {
-  const { attachment } = message;
-  const isSameDraft =
-    attachment?.intent === 'draftPost' &&
-    attachment.draft.category === revision.category &&
-    attachment.draft.title === revision.title;
-  return isSameDraft ? { ...message, attachment: { ...attachment, isSuperseded: true } } : message;
+/** Takes Publish away from the latest draft, which a revision is about to replace. */
+export function supersedeLatestDraft(): void {
+  const latestDraft = getMessages().findLast(
+    ({ attachment }) => attachment?.intent === 'draftPost'
+  );
+  const messages = getMessages().map((message) =>
+    message === latestDraft && message.attachment
+      ? { ...message, attachment: { ...message.attachment, isSuperseded: true } }
+      : message
+  );
+  useConversationStore.setState({ messages });
 }
 
 export function clearMessages(): void {

@@ -5,10 +5,10 @@ import type { AssistantResponse, HistoryEntryRequest } from '@/api/generated/end
 import { getLanguage } from '@/i18n';
 
 import { cacheAttachedCards } from './attachedCards';
-import { appendMessage, getMessages } from './conversationStore';
+import { appendMessage, getMessages, supersedeLatestDraft } from './conversationStore';
 import type { Attachment, Message } from './messageSchema';
 
-const MAX_HISTORY_LENGTH = 8;
+const MAX_HISTORY_LENGTH = 24;
 const MAX_OWN_CARD_COUNT = 5;
 
 interface ReplyRequest {
@@ -35,6 +35,7 @@ export async function requestReply({
   // The user cleared the conversation or changed account during the request.
   if (getMessages().at(-1)?.id !== question.id) return;
 
+  if (response.intent === 'draftPost' && response.isRevision) supersedeLatestDraft();
   appendMessage({ role: 'assistant', text: response.text, attachment: createAttachment(response) });
   AccessibilityInfo.announceForAccessibility(response.text);
 }

@@ -15,10 +15,15 @@ import {
 
 interface DisplayNameFieldProps {
   control: Control<DisplayNameValues>;
+  autoFocus?: boolean;
   onSubmit: () => void;
 }
 
-export function DisplayNameField({ control, onSubmit }: DisplayNameFieldProps): ReactElement {
+export function DisplayNameField({
+  control,
+  autoFocus = true,
+  onSubmit,
+}: DisplayNameFieldProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const {
@@ -29,7 +34,7 @@ export function DisplayNameField({ control, onSubmit }: DisplayNameFieldProps): 
   return (
     <TextField
       ref={ref}
-      autoFocus
+      autoFocus={autoFocus}
       label={t('auth.name.label')}
       labelAccessory={
         <Text

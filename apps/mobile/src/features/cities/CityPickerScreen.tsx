@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactElement, useRef, useState } from 'react';
@@ -14,6 +14,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { useBottomPadding } from '@/components/useBottomPadding';
+import { VirtualList } from '@/components/VirtualList';
 import { updatePreferences } from '@/features/preferences/preferencesStore';
 import { spacing } from '@/theme';
 
@@ -70,7 +71,7 @@ export function CityPickerScreen(): ReactElement {
         />
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.list}>
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={buildCityListItems(query, currentCity)}
           keyExtractor={(item) => (item.type === 'country' ? item.countryCode : item.city.id)}
@@ -78,7 +79,6 @@ export function CityPickerScreen(): ReactElement {
           renderItem={renderItem}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
           ListHeaderComponent={
             query.trim() ? null : (

@@ -9,6 +9,7 @@ const DISCLOSURE_VERSION = 1;
 const useConsentStore = createPersistedStore({
   name: 'consent',
   version: 1,
+  isPrivate: true,
   schema: z.object({ acceptedVersion: z.number().nullable() }),
   initialState: { acceptedVersion: null },
 });

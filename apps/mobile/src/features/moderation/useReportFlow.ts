@@ -1,4 +1,4 @@
-import { notifyManager, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -47,8 +47,7 @@ export function useReportFlow({ target, onClose, onBlocked }: ReportFlowOptions)
 
   function finishFlow(): void {
     onClose();
-    // onBlocked navigates back, so it runs after the lists below have rendered the cache change.
-    if (authorToBlock && onBlocked) notifyManager.schedule(onBlocked);
+    if (authorToBlock) onBlocked?.();
   }
 
   async function submitStep(): Promise<void> {

@@ -28,7 +28,7 @@ function GuestScreen(): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useTabBarPadding();
   return (
-    <Screen>
+    <Screen hasGradient>
       <Header />
       <ScrollView contentContainerStyle={[styles.guestContent, { paddingBottom }]}>
         <EmptyState
@@ -58,7 +58,7 @@ function SignedInScreen(): ReactElement {
   }
 
   return (
-    <Screen cachedAt={query.dataUpdatedAt}>
+    <Screen hasGradient cachedAt={query.dataUpdatedAt}>
       <Header>
         <SegmentedControl
           label={t('myPosts.title')}

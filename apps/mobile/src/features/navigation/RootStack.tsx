@@ -6,7 +6,7 @@ import { useOptionalCity } from '@/features/cities/useCity';
 // Full-screen pushes, not native modals: iOS would draw a modal over the toasts.
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
-/** A route that is not listed here, such as a post, also opens before onboarding. */
+/** A route outside the guards, such as a post, also opens before onboarding. */
 export function RootStack(): ReactElement {
   const hasCity = useOptionalCity() !== undefined;
   return (
@@ -21,6 +21,8 @@ export function RootStack(): ReactElement {
       <Stack.Protected guard={!hasCity}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
+      {/* iOS's full-screen back swipe would compete with the photo carousel. */}
+      <Stack.Screen name="posts/[postId]/index" options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name="sign-in" options={SLIDE_UP} />
     </Stack>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PostCard } from '@/api/generated/endpoints.schemas';
 import { Text } from '@/components/Text';
-import { formatRegion } from '@/features/saved-items/searchLabels';
+import { formatRegion } from '@/features/posts/searchLabels';
 import { formatAge } from '@/i18n/dates';
 import { spacing } from '@/theme';
 

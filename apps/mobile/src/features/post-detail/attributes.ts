@@ -10,7 +10,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { PostCard } from '@/api/generated/endpoints.schemas';
 import { getDistrictLabel } from '@/features/cities/cities';
 import { getPostIcon } from '@/features/posts/postIcons';
-import { formatSubtype } from '@/features/saved-items/searchLabels';
+import { formatSubtype } from '@/features/posts/searchLabels';
 import { formatDate, parseIsoDate, toIsoDate } from '@/i18n/dates';
 
 const MAX_ATTRIBUTE_COUNT = 3;

@@ -8,8 +8,8 @@ import { queryClient } from '@/api/queryClient';
 import { queryKeys } from '@/api/queryKeys';
 import { useUserId } from '@/features/auth/sessionStore';
 import { findCachedCard, invalidatePostLists } from '@/features/posts/postCache';
+import { applyExpiry } from '@/features/posts/postExpiry';
 import { usePostQuery } from '@/features/posts/postQueries';
-import { applyExpiry } from '@/features/saved-items/postExpiry';
 import { useSavedCard } from '@/features/saved-items/savedPostsStore';
 
 export interface PostDetail {

@@ -4,7 +4,7 @@ import type { Category, City, PostCreateRequest } from '@/api/generated/endpoint
 import { contactsSchema } from '@/features/contacts/contactsSchema';
 import { optionalAmountSchema } from '@/features/posts/amountSchema';
 import { i18n } from '@/i18n';
-import { countCharacters } from '@/i18n/text';
+import { cleanText, countCharacters } from '@/i18n/text';
 
 import { type PostFormValues, postFormValuesSchema } from './postFormValues';
 
@@ -13,11 +13,6 @@ export const TEXT_LENGTHS = { title: { min: 4, max: 60 }, body: { min: 0, max: 2
 export type TextFieldName = keyof typeof TEXT_LENGTHS;
 /** A valid post, without the photo keys that its uploads supply. */
 export type PostFields = Omit<PostCreateRequest, 'photos'>;
-
-/** Returns the text as it is saved. Pasted text can hold an invisible NUL, which the API refuses. */
-export function cleanText(text: string): string {
-  return text.replaceAll('\0', '').trim();
-}
 
 function buildTextSchema(name: TextFieldName): z.ZodType<string, string> {
   const { min, max } = TEXT_LENGTHS[name];

@@ -1,6 +1,9 @@
 import { createPost, updatePost } from '@/api/generated/endpoints';
 import type { Post, PostCreateRequest } from '@/api/generated/endpoints.schemas';
 
+/** After this, a changed draft is taken for another listing, so it overwrites no live post. */
+const RETRY_WINDOW_MS = 60 * 60_000;
+
 function matchesRequest(post: Post, request: PostCreateRequest): boolean {
   const storedFields = { ...post, photos: post.photos.map((photo) => photo.key) };
   return JSON.stringify({ ...storedFields, ...request }) === JSON.stringify(storedFields);
@@ -12,11 +15,17 @@ function matchesRequest(post: Post, request: PostCreateRequest): boolean {
  */
 export async function publishPost(
   request: PostCreateRequest,
-  idempotencyKey: string
+  idempotencyKey: string,
+  retryWindowMs: number = RETRY_WINDOW_MS
 ): Promise<Post> {
   const post = await createPost(request, { 'Idempotency-Key': idempotencyKey });
-  // That earlier post has ended, so this is a new one. Its key must also be the same on a retry.
-  if (post.status !== 'active') return publishPost(request, `after:${post.id}`);
-  const { category: _category, ...changes } = request;
-  return matchesRequest(post, request) ? post : updatePost(post.id, changes);
+  if (post.status === 'active') {
+    if (matchesRequest(post, request)) return post;
+    const { category: _category, ...changes } = request;
+    const ageMs = Date.now() - Date.parse(post.createdAt);
+    if (ageMs < retryWindowMs) return updatePost(post.id, changes);
+  }
+  // The earlier post has ended or is another listing. The new one's key must also survive a retry.
+  // Its window is unlimited, or a phone whose clock is ahead could repeat this step.
+  return publishPost(request, `after:${post.id}`, Infinity);
 }

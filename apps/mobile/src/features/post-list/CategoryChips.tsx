@@ -20,7 +20,7 @@ export function CategoryChips(props: CategoryChipsProps): ReactElement {
   ];
   return (
     <ChipRow>
-      <ChipGroup label={t('postList.section')} options={options} {...props} />
+      <ChipGroup isSingleLine label={t('postList.section')} options={options} {...props} />
     </ChipRow>
   );
 }

@@ -8,7 +8,7 @@ import { ChipGroup } from '@/components/ChipGroup';
 import { buildOptions } from '@/components/options';
 import { useCity } from '@/features/cities/useCity';
 import type { PostFilters } from '@/features/posts/postFilters';
-import { formatPriceRange } from '@/features/saved-items/searchLabels';
+import { formatPriceRange } from '@/features/posts/searchLabels';
 
 import { ChipRow } from './ChipRow';
 
@@ -49,6 +49,7 @@ export function FilterChips({
   return (
     <ChipRow key={category} scrollFraction={visibleChipIndex / options.length}>
       <ChipGroup<string | undefined>
+        isSingleLine
         label={t(`posts.typeLabel.${category}`)}
         options={options}
         value={filters[filterName]}

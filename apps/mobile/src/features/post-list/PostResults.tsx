@@ -1,5 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { PostCard } from '@/api/generated/endpoints.schemas';
 import { PagedList } from '@/components/PagedList';
@@ -28,27 +29,29 @@ export function PostResults({ query, search, onClearFilters }: PostResultsProps)
   const hasSaveButton = isFiltered && Boolean(query.data?.length);
   return (
     <>
-      <PagedList
-        // A new search remounts the list, which scrolls it to the top.
-        key={getSearchKey(search)}
-        query={query}
-        numColumns={isGrid ? 2 : 1}
-        renderItem={isGrid ? renderPostGridCard : renderPostListCard}
-        skeleton={isGrid ? <PostGridSkeleton /> : <PostListSkeleton />}
-        emptyState={
-          isFiltered ? (
-            <NoMatches search={search} onClearFilters={onClearFilters} />
-          ) : (
-            <EmptyList search={search} />
-          )
-        }
-        contentContainerStyle={{
-          flexGrow: 1,
-          paddingTop: spacing.sm,
-          paddingBottom: bottomPadding + (hasSaveButton ? sizes.touchTarget : 0),
-          paddingHorizontal: spacing.lg - (isGrid ? GRID_CELL_PADDING : 0),
-        }}
-      />
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <PagedList
+          // A new search remounts the list, which scrolls it to the top.
+          key={getSearchKey(search)}
+          query={query}
+          numColumns={isGrid ? 2 : 1}
+          renderItem={isGrid ? renderPostGridCard : renderPostListCard}
+          skeleton={isGrid ? <PostGridSkeleton /> : <PostListSkeleton />}
+          emptyState={
+            isFiltered ? (
+              <NoMatches search={search} onClearFilters={onClearFilters} />
+            ) : (
+              <EmptyList search={search} />
+            )
+          }
+          contentContainerStyle={{
+            flexGrow: 1,
+            paddingTop: spacing.sm,
+            paddingBottom: bottomPadding + (hasSaveButton ? sizes.touchTarget : 0),
+            paddingHorizontal: spacing.lg - (isGrid ? GRID_CELL_PADDING : 0),
+          }}
+        />
+      </KeyboardAvoidingView>
       {hasSaveButton && (
         <SaveSearchButton search={search} style={[styles.saveButton, { bottom: bottomPadding }]} />
       )}
@@ -57,6 +60,7 @@ export function PostResults({ query, search, onClearFilters }: PostResultsProps)
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1 },
   saveButton: {
     position: 'absolute',
     alignSelf: 'center',

@@ -6,6 +6,7 @@ import {
   RentUnit,
 } from '@/api/generated/endpoints.schemas';
 import { MAX_QUERY_LENGTH, type PostFilters } from '@/features/posts/postFilters';
+import { cleanText } from '@/i18n/text';
 
 const PRICE_UNITS_BY_CATEGORY: Record<'job' | 'rental', ListPostsPriceUnit[]> = {
   job: Object.values(PayUnit),
@@ -46,7 +47,7 @@ function getImpliedCategory(filters: PostFilters): Category | undefined {
 }
 
 function normalizeQuery(query: string): string {
-  return Array.from(query.replaceAll('\0', '').trim()).slice(0, MAX_QUERY_LENGTH).join('');
+  return Array.from(cleanText(query)).slice(0, MAX_QUERY_LENGTH).join('');
 }
 
 function normalizePriceRange(

@@ -7,7 +7,7 @@ const MAX_RECENT_SEARCH_COUNT = 12;
 
 const recentSearchSchema = z.object({ query: z.string(), category: z.enum(Category).optional() });
 
-export const useRecentSearchesStore = createPersistedStore({
+const useRecentSearchesStore = createPersistedStore({
   name: 'recentSearches',
   version: 1,
   isPrivate: true,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text';
+import { typography } from '@/theme';
 
 import { formatPrice, type PostSummary } from './postLabels';
 
@@ -21,6 +22,8 @@ export function PostPrice({ post, variant = 'price' }: PostPriceProps): ReactEle
         <Text
           variant={variant === 'price' ? 'caption' : 'body'}
           color="textSecondary"
+          // On Android, the last fragment's line height applies to the whole line.
+          style={{ lineHeight: typography[variant].lineHeight }}
         >{` ${price.unit}`}</Text>
       )}
     </Text>

@@ -26,7 +26,7 @@ export function formatPrice(
   };
 }
 
-export function formatAvailability(availableFrom: string, t: TFunction): string {
+function formatAvailability(availableFrom: string, t: TFunction): string {
   if (availableFrom <= toIsoDate(new Date())) return t('posts.availableNow');
   return t('posts.availableFrom', { date: formatDate(parseIsoDate(availableFrom)) });
 }
@@ -52,7 +52,7 @@ export function buildPostTags(post: PostSummary, t: TFunction): TagProps[] {
   if (post.rentalType) tags.push({ label: t(`posts.rentalType.${post.rentalType}`), tone });
   if (post.itemCategory) tags.push({ label: t(`posts.itemCategory.${post.itemCategory}`), tone });
   if (post.employment) tags.push({ label: t(`posts.employment.${post.employment}`) });
-  if (post.includesLodging) tags.push({ label: t('posts.includesLodging') });
+  if (post.includesLodging) tags.push({ label: t('posts.lodgingTag') });
   if (post.condition) tags.push({ label: t(`posts.condition.${post.condition}`) });
   if (post.rentalType === 'whole' && typeof post.bedrooms === 'number') {
     tags.push({ label: formatBedrooms(post.bedrooms, t) });

@@ -40,8 +40,11 @@ export function DeleteAccountRow(): ReactElement {
 function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const mutation = useMutation({
-    mutationFn: async () => {
-      await deleteAccount();
+    mutationFn: async ({ isRetry }: { isRetry: boolean }) => {
+      // If only the response to an earlier attempt was lost, the session went with the account.
+      await deleteAccount({
+        validateStatus: (status) => status === 204 || (isRetry && status === 401),
+      });
       await clearAccountFromDevice();
     },
     onSuccess: () => showToast(t('profile.deletion.done')),
@@ -53,7 +56,7 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement 
       confirmLabel={t('profile.deletion.confirm')}
       isPending={mutation.isPending}
       error={mutation.error}
-      onConfirm={() => mutation.mutate()}
+      onConfirm={() => mutation.mutate({ isRetry: mutation.isError })}
       onClose={onClose}
     >
       <RowGroup>

@@ -20,7 +20,7 @@ interface DisplayNameSheetProps {
 export function DisplayNameSheet({ displayName, onClose }: DisplayNameSheetProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { control, handleSubmit } = useDisplayNameForm(displayName);
+  const { control, handleSubmit, setFocus } = useDisplayNameForm(displayName);
   const mutation = useUpdateAccountMutation();
 
   const submitForm = handleSubmit((values) => {
@@ -37,6 +37,7 @@ export function DisplayNameSheet({ displayName, onClose }: DisplayNameSheetProps
       title={t('profile.name.edit')}
       description={t('profile.name.description')}
       onClose={onClose}
+      onShow={() => setFocus('displayName')}
       footer={
         <Button
           label={t('common.save')}
@@ -46,7 +47,7 @@ export function DisplayNameSheet({ displayName, onClose }: DisplayNameSheetProps
         />
       }
     >
-      <DisplayNameField control={control} onSubmit={submitForm} />
+      <DisplayNameField autoFocus={false} control={control} onSubmit={submitForm} />
       <ErrorBanner error={mutation.error} onRetry={submitForm} />
     </Sheet>
   );

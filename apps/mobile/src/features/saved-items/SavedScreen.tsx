@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Heart from 'lucide-react-native/icons/heart';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useTabBarPadding } from '@/components/useBottomPadding';
+import { VirtualList } from '@/components/VirtualList';
 import { openPostList } from '@/features/posts/postFilters';
 import { spacing } from '@/theme';
 
@@ -46,12 +46,11 @@ export function SavedScreen(): ReactElement {
           />
         </ScrollView>
       ) : (
-        <FlashList
+        <VirtualList
           data={cards}
           keyExtractor={({ id }) => id}
           renderItem={renderSavedPostCard}
           ListHeaderComponent={<SavedListHeader searches={searches} hasPosts={cards.length > 0} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           refreshing={isRefreshing}
           onRefresh={refreshItems}
           contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}

@@ -17,11 +17,11 @@ import { getCityName } from '@/features/cities/cities';
 import { useCity } from '@/features/cities/useCity';
 import { openPostList } from '@/features/posts/postFilters';
 import { CATEGORY_ICONS, CATEGORY_TONES } from '@/features/posts/postIcons';
+import { describeSearch } from '@/features/posts/searchLabels';
 import { updatePreferences } from '@/features/preferences/preferencesStore';
 import { spacing } from '@/theme';
 
 import { getSearchKey, removeSavedSearch, type SavedSearch } from './savedSearchesStore';
-import { describeSearch } from './searchLabels';
 import { useNewPostCountQuery } from './useNewPostCountQuery';
 
 interface SavedSearchRowProps {

@@ -1,10 +1,11 @@
 import * as z from 'zod';
 
 import type { PostCard } from '@/api/generated/endpoints.schemas';
+import { applyExpiry } from '@/features/posts/postExpiry';
 import { createPersistedStore } from '@/storage/persistedStore';
+import { buildStoredListSchema } from '@/storage/storedListSchema';
 
-import { applyExpiry } from './postExpiry';
-import { buildStoredListSchema, postCardSchema } from './storedSchemas';
+import { postCardSchema } from './postCardSchema';
 
 /** As many as one request for cards accepts. */
 export const MAX_SAVED_POST_COUNT = 100;

@@ -4,8 +4,7 @@ import * as z from 'zod';
 import { findCity } from '@/features/cities/cities';
 import { postFiltersSchema } from '@/features/posts/postFilters';
 import { createPersistedStore } from '@/storage/persistedStore';
-
-import { buildStoredListSchema } from './storedSchemas';
+import { buildStoredListSchema } from '@/storage/storedListSchema';
 
 /** Each saved search costs one request when the Saved tab opens. */
 export const MAX_SAVED_SEARCH_COUNT = 10;

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,6 +35,8 @@ interface RecordingMeterProps {
 export function RecordingMeter({ recorder, color = 'accent' }: RecordingMeterProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // The phone's auto-lock would end the recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { readState } = recorder;
   const [durationMs, setDurationMs] = useState(0);
   const [levelsDb, setLevelsDb] = useState(() => Array<number>(BAR_COUNT).fill(SILENCE_DB));

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { buildPost } from '@test/support/factories';
+import { pressButton } from '@test/support/interactions';
 import { buildPage, getRequests, mockApi } from '@test/support/mockApi';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, FlatList } from 'react-native';
@@ -12,7 +13,6 @@ import {
   getMessageField,
   getSentBodies,
   mockReply,
-  pressButton,
   renderAssistant,
   sendMessage,
 } from './support';
@@ -128,7 +128,7 @@ describe('attachments', () => {
       buildDraftReply({ ...job, includesLodging: true, contactWechat: 'lily_88' }),
     ]);
 
-    for (const text of ['Seeking work', '$800 /week', 'Lodging included', 'WeChat lily_88']) {
+    for (const text of ['Seeking work', '$800 /week', 'Lodging', 'WeChat lily_88']) {
       expect(screen.getByText(text)).toBeVisible();
     }
   });

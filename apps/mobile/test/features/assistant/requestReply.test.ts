@@ -9,12 +9,13 @@ function askQuestion(options = {}) {
   return requestReply({ question, cityId: 'us-new-york', ...options });
 }
 
-test('the history holds the eight messages before the question', async () => {
-  await storeReplies(Array.from({ length: 10 }, (_, index) => ({ text: String(index) })));
+test('the history holds the 24 messages before the question', async () => {
+  const texts = Array.from({ length: 26 }, (_, index) => String(index));
+  await storeReplies(texts.map((text) => ({ text })));
 
   await askQuestion();
 
-  expect(getSentBodies()[0].history.map(({ text }) => text)).toEqual(Array.from('23456789'));
+  expect(getSentBodies()[0].history.map(({ text }) => text)).toEqual(texts.slice(2));
 });
 
 test('the history holds the filters of a search and not its results', async () => {
@@ -45,3 +46,16 @@ test('a reply that arrives after the conversation was cleared is dropped', async
 
   expect(getMessages()).toEqual([]);
 });
+
+test.each([true, false])(
+  'a draft with isRevision %s decides whether the earlier one is superseded',
+  async (isRevision) => {
+    await storeReplies([buildDraftReply()]);
+    mockReply({ ...buildDraftReply().attachment, text: 'Draft', isRevision });
+    const question = appendMessage({ role: 'user', text: 'Question' });
+
+    await requestReply({ question, cityId: 'us-new-york' });
+
+    expect(getMessages()[0].attachment.isSuperseded ?? false).toBe(isRevision);
+  }
+);

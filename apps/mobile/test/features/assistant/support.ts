@@ -1,4 +1,5 @@
 import { buildAccount } from '@test/support/factories';
+import { pressButton } from '@test/support/interactions';
 import { getRequests, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -48,10 +49,6 @@ export function getSentBodies() {
 
 export function getMessageField() {
   return screen.getByLabelText('Ask or say anything');
-}
-
-export async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function sendMessage(text) {

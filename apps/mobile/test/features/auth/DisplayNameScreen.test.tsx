@@ -1,7 +1,8 @@
 import { buildAccount } from '@test/support/factories';
+import { pressButton } from '@test/support/interactions';
 import { getRequests, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/renderApp';
-import { fillField, mockSignIn, pressButton } from '@test/support/signIn';
+import { fillField, mockSignIn } from '@test/support/signIn';
 import { screen } from '@testing-library/react-native';
 
 import { getServices } from '@/services/registry';

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildAccount, buildPost } from '@test/support/factories';
+import { pressButton } from '@test/support/interactions';
 import { buildPage, getRequests, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/renderApp';
-import { mockSignIn, pressButton } from '@test/support/signIn';
+import { mockSignIn } from '@test/support/signIn';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { deletePost } from '@/api/generated/endpoints';

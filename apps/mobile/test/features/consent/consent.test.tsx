@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { microphone } from '@test/support/audioMock';
+import { pressButton } from '@test/support/interactions';
 import { getRequests, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/renderApp';
-import { pressButton } from '@test/support/voice';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 

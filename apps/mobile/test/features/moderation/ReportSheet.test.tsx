@@ -1,15 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 import { buildAccount, buildPost } from '@test/support/factories';
+import { pressButton } from '@test/support/interactions';
 import { getRequests, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const REPORT_URL = '/posts/post-1/report';
 const BLOCK_URL = '/account/blocks/user-2';
-
-async function pressButton(name) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-}
 
 async function selectReason(name) {
   await fireEvent.press(screen.getByRole('radio', { name }));

@@ -1,15 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 import { buildAccount, buildPost } from '@test/support/factories';
+import { pressButton } from '@test/support/interactions';
 import { buildPage, getRequests, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 function addDays(dayCount) {
   return new Date(Date.now() + dayCount * 86_400_000).toISOString();
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function renderMyPosts({ active = [], closed = [] }) {

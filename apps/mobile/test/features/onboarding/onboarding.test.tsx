@@ -1,6 +1,7 @@
+import { pressButton } from '@test/support/interactions';
 import { buildPage, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/renderApp';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { FLUSHING, mockLocation, SHANGHAI } from '../cities/mockLocation';
 
@@ -8,10 +9,6 @@ jest.mock('expo-location');
 
 const PROPOSAL_TITLE = 'Are you in New York?';
 const UNAVAILABLE_MESSAGE = /We couldn’t find where you are/;
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderLocationStep() {
   mockApi.onGet('/posts').reply(200, buildPage([]));

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { pressButton } from '@test/support/interactions';
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { TextInput, View } from 'react-native';
 
@@ -7,7 +8,6 @@ import { usePublishedPostId } from '@/features/posts/publishedDrafts';
 
 import {
   getIdempotencyKeys,
-  pressButton,
   publishPost,
   renderEditor,
   renderSignedIn,

@@ -1,15 +1,9 @@
 import { microphone } from '@test/support/audioMock';
+import { advanceTime, pressButton } from '@test/support/interactions';
 import { getRequests, mockApi } from '@test/support/mockApi';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  pressButton,
-  publishPost,
-  renderEditor,
-  selectOption,
-  typeText,
-} from './support';
+import { publishPost, renderEditor, selectOption, typeText } from './support';
 
 test('a job is published with its fields and the default contact', async () => {
   await renderEditor('category=job');

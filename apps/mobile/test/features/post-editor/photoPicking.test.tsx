@@ -1,4 +1,5 @@
 import * as picker from '@test/support/imagePickerMock';
+import { pressButton } from '@test/support/interactions';
 import { mockApi } from '@test/support/mockApi';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
@@ -6,7 +7,7 @@ import { AppState } from 'react-native';
 import { getServices } from '@/services/registry';
 
 import { buildPickerResult, PHOTO_URI, pickPhotos, readDraftFiles } from './photoSupport';
-import { pressButton, publishPost, renderEditor, renderSignedIn, typeText } from './support';
+import { publishPost, renderEditor, renderSignedIn, typeText } from './support';
 
 jest.mock('expo-image-manipulator', () => require('./imageManipulatorMock'));
 

@@ -1,9 +1,8 @@
 import * as picker from '@test/support/imagePickerMock';
+import { pressButton } from '@test/support/interactions';
 import { File } from 'expo-file-system';
 
 import { files } from '@/services/files';
-
-import { pressButton } from './support';
 
 export const PHOTO_URI = 'file:///4000x3000.heic';
 

@@ -1,16 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
+import { advanceTime, pressButton } from '@test/support/interactions';
 import { getRequests, mockApi } from '@test/support/mockApi';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { pickPhotos } from './photoSupport';
-import {
-  advanceTime,
-  getLastBody,
-  pressButton,
-  publishPost,
-  renderEditor,
-  typeText,
-} from './support';
+import { getLastBody, publishPost, renderEditor, typeText } from './support';
 
 jest.mock('expo-image-manipulator', () => require('./imageManipulatorMock'));
 

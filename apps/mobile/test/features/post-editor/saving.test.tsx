@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { buildPost } from '@test/support/factories';
+import { pressButton } from '@test/support/interactions';
 import { getRequests, mockApi } from '@test/support/mockApi';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
@@ -9,7 +10,6 @@ import {
   echoPost,
   getIdempotencyKeys,
   getLastBody,
-  pressButton,
   publishPost,
   renderEditor,
   renderSignedIn,

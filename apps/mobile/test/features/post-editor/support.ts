@@ -1,7 +1,8 @@
 import { buildAccount, buildPost } from '@test/support/factories';
+import { pressButton } from '@test/support/interactions';
 import { buildPage, getRequests, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/renderApp';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { clearDraftPhotos } from '@/features/post-editor/draftPhotos';
 
@@ -32,16 +33,8 @@ export function typeText(label, text) {
   return fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-export async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 export function selectOption(name) {
   return fireEvent.press(screen.getByRole('radio', { name }));
-}
-
-export function advanceTime(milliseconds) {
-  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
 export function getLastBody(method, url) {

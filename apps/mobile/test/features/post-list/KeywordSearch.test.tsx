@@ -7,7 +7,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 // As a mock function, the list counts its renders.
 jest.mock('@shopify/flash-list', () => {
   const { FlatList } = require('react-native');
-  return { FlashList: jest.fn((props) => <FlatList {...props} />) };
+  return { useFlashListContext: jest.fn(), FlashList: jest.fn((props) => <FlatList {...props} />) };
 });
 
 async function renderSearch() {

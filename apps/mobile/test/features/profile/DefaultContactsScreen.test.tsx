@@ -1,7 +1,8 @@
 import { buildAccount } from '@test/support/factories';
+import { pressButton } from '@test/support/interactions';
 import { getRequests, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/renderApp';
-import { fillField, pressButton } from '@test/support/signIn';
+import { fillField } from '@test/support/signIn';
 import { screen, waitFor } from '@testing-library/react-native';
 
 async function openContacts(overrides = {}) {

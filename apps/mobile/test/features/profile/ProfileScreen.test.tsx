@@ -1,8 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { buildAccount } from '@test/support/factories';
+import { pressButton } from '@test/support/interactions';
 import { getRequests, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/renderApp';
-import { fillField, pressButton } from '@test/support/signIn';
+import { fillField } from '@test/support/signIn';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getServices } from '@/services/registry';

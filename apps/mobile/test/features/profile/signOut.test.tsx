@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { buildAccount } from '@test/support/factories';
+import { pressButton } from '@test/support/interactions';
 import { getRequests, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/renderApp';
-import { pressButton } from '@test/support/signIn';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 
+import { grantModelConsent, useHasModelConsent } from '@/features/consent/consentStore';
 import { getServices } from '@/services/registry';
 
 const PRIVATE_STORE_KEY = 'store.private.example';
@@ -99,4 +100,24 @@ test('deletion is disabled while offline', async () => {
   const row = screen.getByRole('button', { name: /^Delete account/ });
   expect(row).toBeDisabled();
   expect(row).toHaveTextContent(/Needs connection/);
+});
+
+test('a retry completes a deletion whose response was lost', async () => {
+  mockApi.resetHandlers();
+  mockApi.onDelete('/account').timeoutOnce();
+  mockApi.onDelete('/account').replyOnce(401, { code: 'not_authenticated' });
+  await confirmDeletion();
+  await screen.findByText(/taking too long/);
+
+  await pressButton('Delete my account');
+
+  expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+});
+
+test('signing out withdraws the consent to AI processing', async () => {
+  await act(grantModelConsent);
+
+  await signOut();
+
+  expect((await renderHook(useHasModelConsent)).result.current).toBe(false);
 });

@@ -1,14 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
 import { microphone } from '@test/support/audioMock';
+import { advanceTime, pressButton } from '@test/support/interactions';
 import { mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/renderApp';
 import {
-  advanceTime,
   deferResponse,
   FIRST_CLIP_URI,
   getLanguages,
   getSpeechRequests,
-  pressButton,
   setUpVoice,
 } from '@test/support/voice';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';

@@ -1,6 +1,7 @@
+import { advanceTime, pressButton } from '@test/support/interactions';
 import { getRequests, mockApi } from '@test/support/mockApi';
 import { renderApp } from '@test/support/renderApp';
-import { advanceTime, deferResponse, pressButton, setUpVoice } from '@test/support/voice';
+import { deferResponse, setUpVoice } from '@test/support/voice';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 

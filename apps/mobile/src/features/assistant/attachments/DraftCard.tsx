@@ -13,6 +13,8 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { GradientSurface } from '@/components/GradientSurface';
 import { playErrorHaptic, playSuccessHaptic } from '@/components/haptics';
 import { showToast } from '@/components/toast';
+import { useHasDraft } from '@/features/post-editor/draftStore';
+import { getDraftKey } from '@/features/post-editor/editorParams';
 import { openPrefilledEditor } from '@/features/post-editor/openEditor';
 import { cacheWrittenPost } from '@/features/posts/postCache';
 import { recordPublishedDraft } from '@/features/posts/publishedDrafts';
@@ -31,6 +33,8 @@ export function DraftCard({ draftId, draft, missingFields }: DraftCardProps): Re
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [firstMissingField] = missingFields;
+  // Once the form has opened, it may hold edits and photos that this card lacks.
+  const hasFormDraft = useHasDraft(getDraftKey({ category: draft.category, draftId }));
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => createPost(draft, { 'Idempotency-Key': draftId }),
     onSuccess: (post) => {
@@ -73,7 +77,9 @@ export function DraftCard({ draftId, draft, missingFields }: DraftCardProps): Re
           label={t('assistant.draft.publish')}
           isLoading={isPending}
           disabled={!isOnline}
-          onPress={() => (firstMissingField ? openEditor(firstMissingField) : mutate())}
+          onPress={() =>
+            firstMissingField || hasFormDraft ? openEditor(firstMissingField) : mutate()
+          }
           style={styles.action}
         />
       </View>

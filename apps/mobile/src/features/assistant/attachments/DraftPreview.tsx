@@ -14,7 +14,7 @@ import { findCity } from '@/features/cities/cities';
 import { formatPhoneNumber } from '@/features/contacts/phoneNumbers';
 import { buildPostTags } from '@/features/posts/postLabels';
 import { PostPrice } from '@/features/posts/PostPrice';
-import { formatRegion } from '@/features/saved-items/searchLabels';
+import { formatRegion } from '@/features/posts/searchLabels';
 import { spacing } from '@/theme';
 
 import { DetailLine } from './DetailLine';

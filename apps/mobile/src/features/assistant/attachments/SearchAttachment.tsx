@@ -8,7 +8,7 @@ import type { City } from '@/api/generated/endpoints.schemas';
 import { findCity } from '@/features/cities/cities';
 import { useCity } from '@/features/cities/useCity';
 import { openPostList, type PostFilters } from '@/features/posts/postFilters';
-import { describeSearch } from '@/features/saved-items/searchLabels';
+import { describeSearch } from '@/features/posts/searchLabels';
 import { spacing } from '@/theme';
 
 import { AttachedPosts } from './AttachedPosts';

@@ -11,10 +11,10 @@ import { DictationStrip } from '@/features/voice/DictationStrip';
 import { MicrophoneDeniedRow } from '@/features/voice/MicrophoneDeniedRow';
 import { useIsMicrophoneDenied } from '@/features/voice/microphonePermission';
 import { type Dictation, useDictation } from '@/features/voice/useDictation';
-import { countCharacters } from '@/i18n/text';
+import { cleanText, countCharacters } from '@/i18n/text';
 
 import { useEditor } from '../editorContext';
-import { cleanText, TEXT_LENGTHS, type TextFieldName } from '../postFormSchema';
+import { TEXT_LENGTHS, type TextFieldName } from '../postFormSchema';
 import type { PostFormValues } from '../postFormValues';
 import { usePostKind } from '../usePostKind';
 import { Counter } from './Counter';

@@ -32,6 +32,7 @@ export function PhrasesMode(): ReactElement {
           contentContainerStyle={styles.topics}
         >
           <ChipGroup
+            isSingleLine
             label={t('translate.phrases.topic')}
             options={TOPICS.map((value) => ({
               value,

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { useBottomPadding } from '@/components/useBottomPadding';
+import { VirtualList } from '@/components/VirtualList';
 import { spacing } from '@/theme';
 
 import { useSavedConversationStore } from '../conversation/savedConversationStore';
@@ -33,7 +33,7 @@ export function SavedConversationListScreen(): ReactElement {
           }}
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={conversations}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <SavedConversationCard {...item} />}

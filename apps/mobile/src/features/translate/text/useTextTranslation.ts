@@ -8,7 +8,7 @@ import { translateText } from '@/api/generated/endpoints';
 import type { TextInputRequest } from '@/api/generated/endpoints.schemas';
 import { requireModelConsent } from '@/features/consent/consentStore';
 import { stopPlayback, type Utterance } from '@/features/voice/audioSession';
-import { countCharacters } from '@/i18n/text';
+import { cleanText, countCharacters } from '@/i18n/text';
 
 import { type LanguagePair, swapPair } from '../languages';
 import { usePrefillStore } from '../openTranslation';
@@ -40,13 +40,13 @@ export function useTextTranslation(): TextTranslationState {
     mutationFn: (input: TextInputRequest) => translateText(input, { timeout: UPLOAD_TIMEOUT_MS }),
   });
 
-  const characterCount = countCharacters(text.trim());
+  const characterCount = countCharacters(cleanText(text));
   const canSubmit = isOnline && characterCount > 0 && characterCount <= MAX_TEXT_LENGTH;
 
   async function requestTranslation(requestedPair: LanguagePair): Promise<void> {
     if (!canSubmit) return;
     Keyboard.dismiss();
-    if (await requireModelConsent()) mutation.mutate({ text: text.trim(), ...requestedPair });
+    if (await requireModelConsent()) mutation.mutate({ text: cleanText(text), ...requestedPair });
   }
 
   function clearResult(): void {

@@ -7,7 +7,6 @@ export const common = {
   copied: 'Copied',
   copy: 'Copy',
   delete: 'Delete',
-  done: 'Done',
   edit: 'Edit',
   loading: 'Loading',
   moreOptions: 'More options',

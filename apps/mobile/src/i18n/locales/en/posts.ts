@@ -35,6 +35,7 @@ export const posts = {
     month: 'Per month',
   },
   includesLodging: 'Lodging included',
+  lodgingTag: 'Lodging',
   negotiable: 'Negotiable',
   free: 'Free',
   studio: 'Studio',

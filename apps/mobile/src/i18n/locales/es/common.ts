@@ -9,7 +9,6 @@ export const common: typeof en.common = {
   copied: 'Copiado',
   copy: 'Copiar',
   delete: 'Eliminar',
-  done: 'Listo',
   edit: 'Editar',
   loading: 'Cargando',
   moreOptions: 'Más opciones',

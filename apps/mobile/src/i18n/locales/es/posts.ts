@@ -37,6 +37,7 @@ export const posts: typeof en.posts = {
     month: 'Al mes',
   },
   includesLodging: 'Con alojamiento',
+  lodgingTag: 'Alojamiento',
   negotiable: 'A convenir',
   free: 'Gratis',
   studio: 'Estudio',

@@ -10,7 +10,6 @@ export const common: ChineseMessages<typeof en.common> = {
   copied: '已复制',
   copy: '复制',
   delete: '删除',
-  done: '完成',
   edit: '编辑',
   loading: '正在加载',
   moreOptions: '更多操作',

@@ -32,6 +32,7 @@ export const posts: ChineseMessages<typeof en.posts> = {
   unitSuffix: { hour: '/小时', day: '/天', night: '/晚', week: '/周', month: '/月' },
   perUnit: { hour: '每小时', day: '每天', night: '每晚', week: '每周', month: '每月' },
   includesLodging: '包住',
+  lodgingTag: '包住',
   negotiable: '面议',
   free: '免费',
   studio: '开间',

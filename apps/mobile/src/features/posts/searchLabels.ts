@@ -2,8 +2,9 @@ import type { TFunction } from 'i18next';
 
 import type { City, PostCard } from '@/api/generated/endpoints.schemas';
 import { findCity, getCityName, getDistrictLabel } from '@/features/cities/cities';
-import type { PostFilters } from '@/features/posts/postFilters';
 import { formatMoney } from '@/i18n/amounts';
+
+import type { PostFilters } from './postFilters';
 
 /** Names a city with its district, for what may belong to another city than the user's. */
 export function formatRegion(

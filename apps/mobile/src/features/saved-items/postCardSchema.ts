@@ -43,10 +43,3 @@ export const postCardSchema: z.ZodType<PostCard> = z.object({
   price: z.number().nullable(),
   condition: z.enum(Condition).nullable(),
 });
-
-/** A stored list that drops a damaged entry and keeps the others. */
-export function buildStoredListSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[]> {
-  return z
-    .array(z.unknown())
-    .transform((entries) => entries.flatMap((entry) => entrySchema.safeParse(entry).data ?? []));
-}
