@@ -27,8 +27,15 @@ class PageSerializer(CamelCaseSerializer):
 
 
 def fetch_page(queryset: QuerySet[Any, Row], page_number: int) -> Page[Row]:
-    """Fetch one page in one query. An extra row replaces COUNT as the sign of a next page."""
+    return build_page(list(slice_page(queryset, page_number)), page_number)
+
+
+def slice_page(queryset: QuerySet[Any, Row], page_number: int) -> QuerySet[Any, Row]:
+    """Select one page and one more row, which replaces COUNT as the sign of a next page."""
     offset = (page_number - 1) * PAGE_SIZE
-    rows = list(queryset[offset : offset + PAGE_SIZE + 1])
+    return queryset[offset : offset + PAGE_SIZE + 1]
+
+
+def build_page(rows: list[Row], page_number: int) -> Page[Row]:
     has_next_page = len(rows) > PAGE_SIZE and page_number < MAX_PAGE_NUMBER
     return Page(results=rows[:PAGE_SIZE], next_page=page_number + 1 if has_next_page else None)

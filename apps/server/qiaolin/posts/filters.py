@@ -88,14 +88,15 @@ def search_posts(
     """
     scope = Q(**{name: filters[name] for name in ("city_id", "category") if name in filters})
     posts = Post.objects.filter(scope & build_detail_filter(filters)).filter_listed_for(viewer)
-    if filters.get("q"):
-        keywords = build_keyword_filter(filters["q"], city_id=filters["city_id"])
-        if keywords is None:
-            return posts.none()
-        posts = filter_newest_matches(
-            posts, keywords, scope=scope, max_count=page_number * PAGE_SIZE + 1
-        )
-    return posts.select_cards()
+    cards = posts.select_cards()
+    if not filters.get("q"):
+        return cards
+    keywords = build_keyword_filter(filters["q"], city_id=filters["city_id"])
+    if keywords is None:
+        return cards.none()
+    return filter_newest_matches(
+        cards, keywords, scope=scope, max_count=page_number * PAGE_SIZE + 1
+    )
 
 
 def build_detail_filter(filters: dict[str, Any]) -> Q:

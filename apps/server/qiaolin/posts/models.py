@@ -6,7 +6,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
-from django.db.models.functions import Coalesce
+from django.db.models.functions import Coalesce, Now
 from django.utils import timezone
 
 from qiaolin.accounts.models import User
@@ -25,10 +25,10 @@ class PostQuerySet(models.QuerySet["Post"]):
     """Expiry is decided here, at read time, so a stopped scheduler shows no expired post."""
 
     def filter_active(self) -> Self:
-        return self.filter(HAS_ACTIVE_STATUS, expires_at__gt=timezone.now())
+        return self.filter(HAS_ACTIVE_STATUS, expires_at__gt=Now())
 
     def exclude_active(self) -> Self:
-        return self.exclude(HAS_ACTIVE_STATUS, expires_at__gt=timezone.now())
+        return self.exclude(HAS_ACTIVE_STATUS, expires_at__gt=Now())
 
     def filter_listed_for(self, viewer: User | None) -> Self:
         """Keep the posts that lists and searches show to `viewer`."""

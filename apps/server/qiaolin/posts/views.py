@@ -16,8 +16,9 @@ from qiaolin.common.serializers import CamelCaseSerializer, serialize_output, va
 from qiaolin.posts import services
 from qiaolin.posts.access import get_own_post, get_readable_post
 from qiaolin.posts.choices import PostStatus
-from qiaolin.posts.filters import PostFiltersSerializer, search_posts
+from qiaolin.posts.filters import PostFiltersSerializer
 from qiaolin.posts.input_serializers import PostCreateSerializer, PostUpdateSerializer
+from qiaolin.posts.list_pages import fetch_list_page
 from qiaolin.posts.models import Post
 from qiaolin.posts.serializers import (
     PostCardPageSerializer,
@@ -58,8 +59,9 @@ class PostListView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = validate_input(PostListQuerySerializer, request.query_params)
-        posts = search_posts(filters=query, viewer=get_viewer(request), page_number=query["page"])
-        return Response(serialize_output(PostCardPageSerializer, fetch_page(posts, query["page"])))
+        page_number = query.pop("page")
+        page = fetch_list_page(filters=query, viewer=get_viewer(request), page_number=page_number)
+        return Response(serialize_output(PostCardPageSerializer, page))
 
     @extend_schema(
         operation_id="createPost",

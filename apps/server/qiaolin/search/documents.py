@@ -11,7 +11,7 @@ from qiaolin.search.normalizer import is_chinese, split_segments, split_units
 
 @dataclass(frozen=True)
 class SearchDocument:
-    # Concept tokens and segments, each between spaces, so that LIKE can match a whole word.
+    # Concept tokens and segments, each between spaces, so that a search can match a whole word.
     text: str
     # Concept tokens, words, Chinese bigrams and single Chinese characters.
     tokens: list[str]

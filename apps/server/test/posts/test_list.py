@@ -127,3 +127,12 @@ def test_invalid_filter_names_its_field(guest_client, parameters, expected_field
 
     assert get_error(response) == (400, "validation_failed")
     assert response.json()["fields"] == expected_fields
+
+
+def test_repeated_list_hides_a_post_that_expired_in_between(guest_client):
+    post = JobFactory()
+    list_posts(guest_client)
+    post.expires_at = timezone.now()
+    post.save()
+
+    assert get_titles(list_posts(guest_client)) == []

@@ -13,7 +13,5 @@ def is_match(query, text, *, category="help", city_id="es-seville"):
     if keyword_filter is None:
         return False
     document = build_search_document(text, labels=[], category=category, city_id=city_id)
-    substrings = [substring for _lookup, substring in keyword_filter.by_text.children]
-    [(_lookup, tokens)] = keyword_filter.by_tokens.children
-    has_substrings = all(substring in document.text for substring in substrings)
-    return has_substrings and set(tokens) <= set(document.tokens)
+    has_substrings = all(substring in document.text for substring in keyword_filter.substrings)
+    return has_substrings and set(keyword_filter.tokens) <= set(document.tokens)
