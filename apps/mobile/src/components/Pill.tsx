@@ -13,10 +13,11 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface PillProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: LucideIcon;
+  hasChevron?: boolean;
 }
 
 /** A glass button that shows the current choice and opens its picker. */
-export function Pill({ label, icon, style, ...props }: PillProps): ReactElement {
+export function Pill({ label, icon, hasChevron = true, style, ...props }: PillProps): ReactElement {
   return (
     <Touchable style={[styles.shrinkable, style]} {...props}>
       <GlassSurface style={styles.surface}>
@@ -24,7 +25,7 @@ export function Pill({ label, icon, style, ...props }: PillProps): ReactElement 
         <Text variant="subhead" numberOfLines={1} style={styles.shrinkable}>
           {label}
         </Text>
-        <Icon icon={ChevronDown} color="textSecondary" size={sizes.smallIcon} />
+        {hasChevron && <Icon icon={ChevronDown} color="textSecondary" size={sizes.smallIcon} />}
       </GlassSurface>
     </Touchable>
   );

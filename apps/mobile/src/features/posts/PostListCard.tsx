@@ -10,6 +10,7 @@ import { IconTile } from '@/components/IconTile';
 import { Tag, type TagProps } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { createThemedStyles, durations, radius, sizes, spacing } from '@/theme';
 
 import { CATEGORY_TONES, getPostIcon } from './postIcons';
@@ -34,6 +35,7 @@ export const PostListCard = memo(function PostListCard({
 }: PostListCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Card style={styles.card}>
       <Touchable
@@ -61,7 +63,7 @@ export const PostListCard = memo(function PostListCard({
             source={post.thumbnailUrl}
             recyclingKey={post.id}
             transition={durations.short}
-            style={styles.thumbnail}
+            style={[styles.thumbnail, isNarrow && styles.narrowThumbnail]}
           />
         ) : (
           <IconTile icon={getPostIcon(post)} tone={CATEGORY_TONES[post.category]} />
@@ -81,6 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingLeft: spacing.lg },
   texts: { flex: 1, justifyContent: 'space-between', gap: 5 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  narrowThumbnail: { width: sizes.smallThumbnail, height: sizes.smallThumbnail },
   thumbnail: {
     width: sizes.thumbnail,
     height: sizes.thumbnail,

@@ -65,7 +65,8 @@ export function buildPostTags(post: PostSummary, t: TFunction): TagProps[] {
 /** Joins the district with `timeLabel`, which is the post's age by default. */
 export function formatCaption(
   post: PostCard,
-  timeLabel: string = formatAge(post.createdAt)
+  // No-break spaces keep the age in one piece when the caption wraps.
+  timeLabel: string = formatAge(post.createdAt).replaceAll(' ', '\u00A0')
 ): string {
   return post.district
     ? `${getDistrictLabel(post.cityId, post.district)} · ${timeLabel}`

@@ -1,18 +1,16 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TranslationLanguage } from '@/api/generated/endpoints.schemas';
 import { IconButton } from '@/components/IconButton';
 import { OptionSheet } from '@/components/OptionSheet';
 import { Pill } from '@/components/Pill';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { spacing } from '@/theme';
 
 import { type LanguagePair, NATIVE_LABELS, replaceLanguage, swapPair } from './languages';
-
-// Below this width, equal pills would truncate the longest language name.
-const MIN_EQUAL_PILLS_WIDTH = 360;
 
 interface LanguageBarProps {
   languages: TranslationLanguage[];
@@ -31,8 +29,7 @@ export function LanguageBar({
   disabled,
 }: LanguageBarProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_EQUAL_PILLS_WIDTH;
+  const isNarrow = useIsNarrow();
   const [openEnd, setOpenEnd] = useState<keyof LanguagePair | null>(null);
 
   function getOptionLabel(language: TranslationLanguage): string {
@@ -46,6 +43,7 @@ export function LanguageBar({
     return (
       <Pill
         label={name}
+        hasChevron={!isNarrow}
         aria-label={t(`translate.${end}.current`, { language: name })}
         disabled={disabled}
         onPress={() => setOpenEnd(end)}
