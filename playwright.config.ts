@@ -33,7 +33,7 @@ const apiServer = {
 };
 
 const webServer = {
-  command: `expo export --platform web --dev --output-dir "${WEB_EXPORT_DIRECTORY}" && sirv "${WEB_EXPORT_DIRECTORY}" --single --quiet --port ${WEB_PORT}`,
+  command: `expo export --platform web --dev --no-minify --output-dir "${WEB_EXPORT_DIRECTORY}" && sirv "${WEB_EXPORT_DIRECTORY}" --single --quiet --port ${WEB_PORT}`,
   cwd: 'dev/mobile',
   env: { EXPO_OFFLINE: '1' },
   url: WEB_URL,
