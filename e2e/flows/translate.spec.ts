@@ -7,7 +7,7 @@ const consent = { acceptedVersion: 1 };
 test.use({ permissions: ['microphone', 'clipboard-read', 'clipboard-write'] });
 
 async function openTranslate(page, mode = 'Text') {
-  await openApp(page, '/translate', { cityId, stores: { consent } });
+  await openApp(page, '/translate', { cityId, stores: { 'private.consent': consent } });
   await page.getByRole('radio', { name: mode }).click();
 }
 
@@ -97,7 +97,7 @@ test('a phrase opens in large text with no connection', async ({ page, context }
 test('“Translate this post” translates the post into the UI language', async ({ page, server }) => {
   const title = '房间还在出租吗？';
   const post = await server.createPost({ cityId, category: 'help', title, body: '' });
-  await openApp(page, `/posts/${post.id}`, { cityId, stores: { consent } });
+  await openApp(page, `/posts/${post.id}`, { cityId, stores: { 'private.consent': consent } });
 
   await page.getByRole('button', { name: 'Translate this post' }).click();
 
