@@ -40,6 +40,12 @@ jest.mock('@shopify/flash-list', () => ({
 
 configure({ asyncUtilTimeout: 5000 });
 
+// A pending garbage-collection timer would keep Jest from exiting.
+queryClient.setDefaultOptions({
+  queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
+  mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
+});
+
 beforeEach(async () => {
   setServices(createFakeServices());
   mockApi.reset();
@@ -49,5 +55,3 @@ beforeEach(async () => {
   resetMicrophone();
   await AsyncStorage.clear();
 });
-
-afterAll(() => queryClient.clear());
