@@ -16,7 +16,7 @@ export const sizes = {
   touchTarget: 44,
   chip: 36,
   thumbnail: 104,
-  smallThumbnail: 76,
+  smallThumbnail: 64,
   tabBar: 64,
   icon: 20,
   smallIcon: 16,

@@ -9,6 +9,7 @@ import { Category } from '@/api/generated/endpoints.schemas';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { openPostList } from '@/features/posts/postFilters';
 import { CATEGORY_ICONS, CATEGORY_TONES } from '@/features/posts/postIcons';
 import { spacing, type Tone } from '@/theme';
@@ -48,10 +49,11 @@ interface TileProps {
 function Tile({ icon, tone, label, onPress }: TileProps): ReactElement {
   // With large text the tiles wrap to more rows, so that no label breaks inside a word.
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable onPress={onPress} style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}>
       <IconTile icon={icon} tone={tone} size={Math.min(60, width * 0.15)} />
-      <Text variant="caption" weight="medium" align="center">
+      <Text variant={isNarrow ? 'tag' : 'caption'} weight="medium" align="center">
         {label}
       </Text>
     </Touchable>

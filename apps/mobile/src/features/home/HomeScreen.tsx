@@ -14,6 +14,7 @@ import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useTabBarPadding } from '@/components/useBottomPadding';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { getCityName } from '@/features/cities/cities';
 import { useCity } from '@/features/cities/useCity';
 import { openPostList } from '@/features/posts/postFilters';
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactElement {
   const city = useCity();
   const cityName = getCityName(city);
   const query = usePostListQuery({ cityId: city.id });
+  const isNarrow = useIsNarrow();
   const paddingBottom = useTabBarPadding();
   const [isNewPostSheetOpen, setIsNewPostSheetOpen] = useState(false);
 
@@ -58,7 +60,11 @@ export function HomeScreen(): ReactElement {
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
         ListHeaderComponent={
           <View style={styles.listHeader}>
-            <AssistantBar title={t('home.askAssistant')} example={t('home.askAssistantExample')} />
+            <AssistantBar
+              isCompact={isNarrow}
+              title={t('home.askAssistant')}
+              example={t('home.askAssistantExample')}
+            />
             <CategoryTiles />
             <Text role="heading" variant="title">
               {t('home.newestPosts', { city: cityName })}

@@ -36,6 +36,18 @@ export const PostListCard = memo(function PostListCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const details = (
+    <>
+      <View style={styles.tags}>
+        {(tags ?? buildPostTags(post, t)).map((tag) => (
+          <Tag key={tag.label} {...tag} />
+        ))}
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {caption ?? formatCaption(post)}
+      </Text>
+    </>
+  );
   return (
     <Card style={styles.card}>
       <Touchable
@@ -43,31 +55,27 @@ export const PostListCard = memo(function PostListCard({
         onPress={() => router.push(`/posts/${post.id}`)}
         style={styles.content}
       >
-        <View style={styles.texts}>
-          <Text variant="subhead" numberOfLines={2}>
-            {post.title}
-          </Text>
-          <PostPrice post={post} />
-          <View style={styles.tags}>
-            {(tags ?? buildPostTags(post, t)).map((tag) => (
-              <Tag key={tag.label} {...tag} />
-            ))}
+        <View style={styles.summary}>
+          <View style={[styles.texts, isNarrow && styles.narrowTexts]}>
+            <Text variant="subhead" numberOfLines={2}>
+              {post.title}
+            </Text>
+            <PostPrice post={post} />
+            {!isNarrow && details}
           </View>
-          <Text variant="caption" color="textSecondary">
-            {caption ?? formatCaption(post)}
-          </Text>
+          {post.thumbnailUrl ? (
+            <Image
+              accessibilityLabel=""
+              source={post.thumbnailUrl}
+              recyclingKey={post.id}
+              transition={durations.short}
+              style={[styles.thumbnail, isNarrow && styles.narrowThumbnail]}
+            />
+          ) : (
+            <IconTile icon={getPostIcon(post)} tone={CATEGORY_TONES[post.category]} />
+          )}
         </View>
-        {post.thumbnailUrl ? (
-          <Image
-            accessibilityLabel=""
-            source={post.thumbnailUrl}
-            recyclingKey={post.id}
-            transition={durations.short}
-            style={[styles.thumbnail, isNarrow && styles.narrowThumbnail]}
-          />
-        ) : (
-          <IconTile icon={getPostIcon(post)} tone={CATEGORY_TONES[post.category]} />
-        )}
+        {isNarrow && details}
       </Touchable>
       {children}
     </Card>
@@ -80,8 +88,10 @@ export function renderPostListCard({ item }: { item: PostCard }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { marginBottom: spacing.md },
-  content: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingLeft: spacing.lg },
+  content: { gap: 6, padding: spacing.md, paddingLeft: spacing.lg },
+  summary: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, justifyContent: 'space-between', gap: 5 },
+  narrowTexts: { justifyContent: 'flex-start' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   narrowThumbnail: { width: sizes.smallThumbnail, height: sizes.smallThumbnail },
   thumbnail: {
