@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 const appConfigSchema = z.object({
   apiUrl: z.url().transform((url) => url.replace(/\/$/, '')),
-  supportEmail: z.email().optional(),
+  supportEmail: z.email(),
   isAppleSignInEnabled: z.boolean().optional(),
   googleWebClientId: z.string().optional(),
   googleIosClientId: z.string().optional(),

@@ -7,12 +7,11 @@ import { Touchable } from '@/components/Touchable';
 import { sizes, spacing } from '@/theme';
 
 import { getPolicyTitle, openPolicy, type PolicyName } from './policies';
-import { contactSupport, getSupportEmail } from './support';
+import { contactSupport } from './support';
 
 /** The footer of the sign-in screen. */
 export function PolicyLinks(): ReactElement {
   const { t } = useTranslation();
-  const supportEmail = getSupportEmail();
   return (
     <View>
       <Text variant="caption" color="textSecondary" align="center">
@@ -27,12 +26,7 @@ export function PolicyLinks(): ReactElement {
       </Text>
       <View style={styles.links}>
         <FooterLink label={getPolicyTitle('safety')} onPress={() => openPolicy('safety')} />
-        {supportEmail !== undefined && (
-          <FooterLink
-            label={t('policies.support.contact')}
-            onPress={() => contactSupport(supportEmail)}
-          />
-        )}
+        <FooterLink label={t('policies.support.contact')} onPress={contactSupport} />
       </View>
     </View>
   );

@@ -12,7 +12,6 @@ import { spacing } from '@/theme';
 
 import { getPolicy, type PolicyName } from './policies';
 import { PolicySectionCard } from './PolicySectionCard';
-import { getSupportEmail } from './support';
 import { SupportRow } from './SupportRow';
 
 export function SafetyTipsScreen(): ReactElement {
@@ -32,7 +31,6 @@ function PolicyScreen({ name }: { name: PolicyName }): ReactElement {
   const language = getLanguage();
   const paddingBottom = useBottomPadding();
   const policy = getPolicy(name);
-  const supportEmail = getSupportEmail();
   return (
     <Screen hasGradient>
       <ScreenHeader title={policy.title[language]} />
@@ -41,11 +39,9 @@ function PolicyScreen({ name }: { name: PolicyName }): ReactElement {
         {Object.entries(policy.sections).map(([topic, section]) => (
           <PolicySectionCard key={topic} topic={topic} section={section} language={language} />
         ))}
-        {supportEmail !== undefined && (
-          <RowGroup>
-            <SupportRow address={supportEmail} />
-          </RowGroup>
-        )}
+        <RowGroup>
+          <SupportRow />
+        </RowGroup>
       </ScrollView>
     </Screen>
   );

@@ -10,12 +10,10 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 
 import { getPolicyTitle, openPolicy } from './policies';
-import { getSupportEmail } from './support';
 import { SupportRow } from './SupportRow';
 
 export function SafetyRows(): ReactElement {
   const { t } = useTranslation();
-  const supportEmail = getSupportEmail();
   return (
     <RowGroup>
       <Row
@@ -30,7 +28,7 @@ export function SafetyRows(): ReactElement {
       />
       <Row icon={ScrollText} label={getPolicyTitle('rules')} onPress={() => openPolicy('rules')} />
       <Row icon={Lock} label={getPolicyTitle('privacy')} onPress={() => openPolicy('privacy')} />
-      {supportEmail !== undefined && <SupportRow address={supportEmail} />}
+      <SupportRow />
     </RowGroup>
   );
 }

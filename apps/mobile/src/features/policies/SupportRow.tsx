@@ -6,13 +6,7 @@ import { Row } from '@/components/Row';
 
 import { contactSupport } from './support';
 
-export function SupportRow({ address }: { address: string }): ReactElement {
+export function SupportRow(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Row
-      icon={LifeBuoy}
-      label={t('policies.support.contact')}
-      onPress={() => contactSupport(address)}
-    />
-  );
+  return <Row icon={LifeBuoy} label={t('policies.support.contact')} onPress={contactSupport} />;
 }
