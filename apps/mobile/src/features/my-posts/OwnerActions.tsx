@@ -4,21 +4,19 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import { closePost, renewPost } from '@/api/generated/endpoints';
 import type { PostLifecycle } from '@/api/generated/endpoints.schemas';
 import { Button, type ButtonProps } from '@/components/Button';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { openExistingPostEditor } from '@/features/post-editor/openEditor';
 import { spacing } from '@/theme';
 
 import { DeletePostSheet } from './DeletePostSheet';
 import { usePostStatusMutation } from './ownPostQueries';
 import { isExpiringSoon } from './postStatus';
-
-// On a narrower screen, three buttons fit on one line only without their icons.
-const MIN_WIDTH_WITH_ICONS = 360;
 
 interface OwnerActionsProps {
   post: PostLifecycle;
@@ -31,7 +29,8 @@ interface OwnerActionsProps {
 export function OwnerActions({ post, isProminent, onDeleted }: OwnerActionsProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { width, fontScale } = useWindowDimensions();
+  // On a narrow screen, three buttons fit on one line only without their icons.
+  const isNarrow = useIsNarrow();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const closeMutation = usePostStatusMutation(closePost, t('myPosts.closed'));
   const renewMutation = usePostStatusMutation(renewPost, t('myPosts.renewed'));
@@ -41,7 +40,7 @@ export function OwnerActions({ post, isProminent, onDeleted }: OwnerActionsProps
     return (
       <Button
         size={isProminent ? 'regular' : 'small'}
-        icon={width / fontScale >= MIN_WIDTH_WITH_ICONS ? icon : undefined}
+        icon={isNarrow ? undefined : icon}
         disabled={!isOnline || closeMutation.isPending || renewMutation.isPending}
         style={[styles.button, style]}
         {...props}

@@ -13,6 +13,7 @@ import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { playErrorHaptic } from '@/components/haptics';
 import { goBack } from '@/components/navigation';
+import { OfflineHint } from '@/components/OfflineHint';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { useBottomPadding } from '@/components/useBottomPadding';
@@ -69,13 +70,7 @@ export function DefaultContactsForm({ account }: { account: Account }): ReactEle
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottomPadding - spacing.md }}>
         <BottomBar onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
-          {isOnline ? (
-            <ErrorBanner error={error} onRetry={submitForm} />
-          ) : (
-            <Text variant="caption" color="textSecondary" align="center">
-              {t('errors.offline')}
-            </Text>
-          )}
+          {isOnline ? <ErrorBanner error={error} onRetry={submitForm} /> : <OfflineHint />}
           <Button
             label={t('common.save')}
             isLoading={isPending}
